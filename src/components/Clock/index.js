@@ -1,0 +1,14 @@
+import {AppState} from 'react-native';
+
+export const clock = {
+  now: () => Date.now(),
+
+  onWake(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+};
