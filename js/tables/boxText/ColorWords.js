@@ -34,4 +34,4 @@ export const coloredThings = {
 };
 
 // Words that only happen to contain a color, such as "bloom" and "grace" in kana and hangul.
-export const notColors = `ブルーム ブルーミ グレース グレイス グレーズ 블루밍 그레이스 蓝光 evergreen bluetooth`;
+export const notColors = `ブルーム ブルーミ グレース グレイス グレーズ 블루밍 그레이스 蓝光 evergreen greens bluetooth`;
