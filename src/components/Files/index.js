@@ -1,0 +1,2 @@
+export {pathOfUri, uriOfPath} from './Paths';
+export {nextTransferFolder, sweepTransfers} from './Transfers';
