@@ -7,8 +7,7 @@ const mayImport = {
   storage: ['rules', 'tables'],
   services: ['rules', 'tables'],
   'Theme.js': [],
-  'Wording.js': ['wording'],
-  wording: ['tables'],
+  'Wording.js': ['tables'],
   state: ['storage', 'services', 'rules', 'tables', 'Wording.js'],
   controls: ['rules', 'tables', 'Theme.js', 'Wording.js'],
   ...Object.fromEntries(

@@ -1,0 +1,14 @@
+export const tidyName = (text) => text.replace(/[\s\u200b]+/g, ' ').trim();
+
+// Names that differ only in case, spacing or character width are the same name.
+export const nameKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+
+const plainLetters = {ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', đ: 'd', ł: 'l', ı: 'i', '’': "'"};
+
+// Searching also ignores accents. Recomposing keeps Hangul syllables and voiced kana whole.
+export const searchKey = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036fßøæœđłı’]/g, (mark) => plainLetters[mark] ?? '')
+    .normalize('NFC');
