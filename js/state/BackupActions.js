@@ -1,0 +1,83 @@
+import {refreshStatuses} from '../rules/Countdown';
+import {backedUp, decodeBackup, encodeBackup} from '../storage/Backup';
+import {byteLength} from '../storage/Format';
+import {limits} from '../tables/Limits';
+import {wording} from '../Wording';
+
+function replaceAll(current, data, context) {
+  const settings = {...data.settings, askedToNotify: current.settings.askedToNotify};
+  return {changes: {...data, settings, ...refreshStatuses(data, null, context).changes}};
+}
+
+// Both actions report their share done to `onProgress`, and resolve with `error`, a message, if they fail.
+export function createBackupActions({store, services, collections, prompts, photos, queue, reminders, once}) {
+  const {backupErrors, refusals} = wording;
+
+  async function exportBackup(onProgress) {
+    const {data, lock} = await queue.read((state) => ({data: state, lock: collections.lockOn(backedUp)}));
+    if (lock) {
+      return {error: refusals[lock]};
+    }
+    const pictured = data.products.filter((product) => product.photoUri);
+    const pictures = new Map();
+    for (const {id, photoUri} of pictured) {
+      pictures.set(id, await services.photoFiles.read(photoUri));
+      onProgress(pictures.size / pictured.length);
+    }
+    const text = encodeBackup(data, pictures, new Date(services.clock.now()).toISOString());
+    if (byteLength(text) > limits.backupBytes) {
+      return {error: backupErrors.tooLargeToExport};
+    }
+    return {shared: await services.sharing.shareFile(`limbal-backup-${data.today}.json`, text)};
+  }
+
+  async function readBackup() {
+    const file = await services.documents.pick();
+    if (!file) {
+      return null;
+    }
+    try {
+      return file.size > limits.backupBytes ? {problem: 'tooLarge'} : decodeBackup(await file.readText());
+    } finally {
+      await Promise.allSettled([file.release()]);
+    }
+  }
+
+  // Photos go in under new names first, so the old data and its photos are whole until the one write.
+  const apply = (backup, onProgress) =>
+    photos.adding(async ({fromBase64}) => {
+      const names = new Map();
+      for (const [id, base64] of backup.photos) {
+        names.set(id, await fromBase64(base64));
+        onProgress(names.size / backup.photos.size);
+      }
+      const products = backup.data.products.map((product) => ({...product, photoUri: names.get(product.id) ?? null}));
+      return queue.run(replaceAll, {...backup.data, products});
+    });
+
+  async function restoreBackup(onProgress) {
+    const backup = await readBackup();
+    if (backup?.problem) {
+      return {error: backup.part ? backupErrors.damaged(backup.part) : backupErrors[backup.problem]};
+    }
+    if (!backup || !(await prompts.ask(await queue.read((state) => wording.restoreQuestion(backup, state))))) {
+      return {};
+    }
+    const outcome = await apply(backup, onProgress);
+    if (outcome.refused) {
+      return {error: refusals[outcome.refused]};
+    }
+    prompts.notify(wording.done.restored);
+    if (store.getState().pairs.length > 0) {
+      reminders.requestPermissionOnce();
+    }
+    return outcome;
+  }
+
+  return {
+    exportBackup: (onProgress) =>
+      once('backup', () => exportBackup(onProgress).catch(() => ({error: backupErrors.notExported}))),
+    restoreBackup: (onProgress) =>
+      once('backup', () => restoreBackup(onProgress).catch(() => ({error: backupErrors.notRead}))),
+  };
+}

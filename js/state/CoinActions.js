@@ -1,0 +1,78 @@
+import {readBoxText} from '../rules/boxText';
+import {buyScan, canAfford, creditPurchase} from '../rules/Coins';
+import {generateReview} from '../rules/Reviews';
+import {guardCoinStore, waitForStore} from '../services/CoinStore';
+import {recognizeLines} from '../services/OcrEngine';
+import {wording} from '../Wording';
+
+// Buying coins, and the two things that they pay for.
+export function createCoinActions({services, collections, prompts, photos, queue, once, explain, actionOf}) {
+  const coinStore = guardCoinStore(services.coinStore);
+
+  // Finishing ends the store's redelivery, so it comes only after the ledger holds the purchase.
+  async function credit(purchase) {
+    const outcome = await queue.run(creditPurchase, purchase);
+    if (outcome.coins > 0) {
+      prompts.notify(wording.done.coinsAdded(outcome.coins));
+    }
+    if (!outcome.refused) {
+      coinStore.finish(purchase.transactionId);
+    }
+    return outcome;
+  }
+
+  async function purchaseAndCredit(packId) {
+    const {status, transactionId} = await coinStore.purchase(packId);
+    if (status !== 'confirmed') {
+      return status === 'pending' || status === 'cancelled' ? status : 'failed';
+    }
+    const {refused} = await credit({transactionId, packId});
+    if (refused) {
+      return refused === 'storeUnavailable' ? 'failed' : 'unsaved';
+    }
+    return 'confirmed';
+  }
+
+  // A review of half the data is not what the wearer would be paying for.
+  const reviewWholeData = (data, input, context) => {
+    const refused = collections.lockOn(['products', 'pairs', 'wear', 'reviews', 'ledger']);
+    return refused ? {refused} : generateReview(data, input, context);
+  };
+
+  return {
+    getPacks: coinStore.getPacks,
+
+    // Resolves with a `status`: 'confirmed', 'pending', 'cancelled', 'failed' or 'unsaved'.
+    buyPack: (packId) =>
+      once('buyPack', async () => {
+        const refused = await queue.read(() => collections.lockOn(['ledger']));
+        return refused ? explain({refused}) : {status: await waitForStore(purchaseAndCredit(packId), 'failed')};
+      }),
+
+    async collectUnfinished() {
+      await Promise.all((await coinStore.unfinished()).map(credit));
+    },
+
+    generateReview: actionOf('generateReview', reviewWholeData, ({refreshed}) => {
+      if (refreshed) {
+        prompts.notify(wording.done.reviewRefreshed);
+      }
+    }),
+
+    // Resolves with {scan} once it is paid for. After `signal` aborts, a reading is dropped and free.
+    async scanBox(imageUri, signal) {
+      if (!(await queue.read(({ledger}) => canAfford(ledger, 'smart_parse')))) {
+        return explain({refused: 'tooFewCoins'});
+      }
+      const fields = readBoxText(await recognizeLines(services.ocrEngine, imageUri));
+      if (signal.aborted || Object.keys(fields).length === 0) {
+        return {refused: 'unreadBox'};
+      }
+      const buyUnlessLeft = (...all) => (signal.aborted ? {refused: 'unreadBox'} : buyScan(...all));
+      const outcome = await photos.adding(async ({fromTemporary}) =>
+        queue.run(buyUnlessLeft, {fields, photoUri: await fromTemporary(imageUri)}),
+      );
+      return signal.aborted ? outcome : explain(outcome);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import {checkCollection, emptyCollection} from './Schemas';
+
+export const formatVersion = 1;
+
+export const byteLength = (text) => new TextEncoder().encode(text).length;
+
+export function parseOrNull(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+export const isNewer = (version) => typeof version === 'number' && version > formatVersion;
+
+export const encodeCollection = (value) => JSON.stringify({version: formatVersion, data: value});
+
+// `problem` is 'damaged' or 'newer' when `value` is less than what was stored.
+export function decodeCollection(collection, text) {
+  if (text === null) {
+    return {value: emptyCollection(collection)};
+  }
+  const stored = parseOrNull(text);
+  if (stored?.version !== formatVersion) {
+    return {value: emptyCollection(collection), problem: isNewer(stored?.version) ? 'newer' : 'damaged'};
+  }
+  const {value, whole} = checkCollection(collection, stored.data);
+  return whole ? {value} : {value, problem: 'damaged'};
+}
