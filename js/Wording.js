@@ -109,6 +109,7 @@ export const wording = {
   cancel: 'Cancel',
   close: 'Close',
   undo: 'Undo',
+  dismiss: 'Dismiss',
   tryAgain: 'Try again',
   today: 'Today',
   yesterday: 'Yesterday',
@@ -139,6 +140,7 @@ export const wording = {
     free: 'Free',
     scanBox: 'Scan box',
     scanHint: 'Fill them in from a photo',
+    scanCost: (cost) => `A scan costs ${coins(cost)}. Typing is always free.`,
     unsavedScan: 'Finish your scan',
     paid: 'Paid',
     empty: 'Your shelf is empty',
@@ -165,6 +167,7 @@ export const wording = {
     addTitle: 'Add lenses',
     editTitle: 'Edit lenses',
     save: 'Save',
+    check: (labels) => `Check above: ${labels.join(', ').toLowerCase()}`,
     brand: 'Brand',
     colorName: 'Color name',
     colorFamily: 'Color family',
@@ -291,9 +294,10 @@ export const wording = {
     wornDays: (count) => `Worn on ${days(count)}`,
     tapHint: 'Tap a day to log it, and again to remove it.',
     dailyHint: 'Each day you add takes a pair from stock. Removing the day puts the pair back.',
+    pairHint: 'A day needs a pair that was open then.',
     pickHint: 'Tap the lenses you wore.',
     noLenses: 'No pair was open on this day.',
-    dayWith: (date, names) => (names.length > 0 ? `${date}: ${names.join(', ')}` : date),
+    dayWith: (date, worn) => (worn.length > 0 ? `${date}: ${worn.map(({colorName}) => colorName).join(', ')}` : date),
   },
 
   summary: {
@@ -337,6 +341,7 @@ export const wording = {
     notYet: (month) => `Your first review will be ready when ${month} ends.`,
     ready: 'Ready to review',
     saved: 'Your reviews',
+    earlier: 'Earlier months',
     generate: (cost) => `Generate review (${coins(cost)})`,
     generateFor: (cost, month) => `Generate review (${coins(cost)}) for ${month}`,
     refresh: 'Refresh review for free',
@@ -406,7 +411,7 @@ export const wording = {
     enterManually: 'Enter manually',
     known: 'Already on your shelf',
     addBox: 'Add a box to it',
-    addAsNew: 'Add as a new product',
+    addAsNew: 'Or save the form below as a new product.',
   },
 
   settings: {

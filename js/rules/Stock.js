@@ -27,11 +27,14 @@ export function boxStanding(product, today) {
   return product.sealedBoxes > 0 && daysBetween(today, product.boxExpiry) <= boxSoonDays ? 'soon' : 'fine';
 }
 
-export function boxesPerPair({lensesPerBox, looseLenses, powerLeft, powerRight}) {
-  if (lensesPerBox === 1) {
-    return 2 - (looseLenses % 2);
+export const powersDiffer = ({powerLeft, powerRight}) =>
+  powerLeft !== null && powerRight !== null && powerLeft !== powerRight;
+
+export function boxesPerPair(product) {
+  if (product.lensesPerBox === 1) {
+    return 2 - (product.looseLenses % 2);
   }
-  return powerLeft !== null && powerRight !== null && powerLeft !== powerRight ? 2 : 1;
+  return powersDiffer(product) ? 2 : 1;
 }
 
 // A draw is what an action takes from stock: the boxes it unseals and the lenses it uses.

@@ -43,6 +43,10 @@ function pairWornOn(pairs, product, day, today) {
   )[0];
 }
 
+// A daily can always take a fresh pair. Other lenses need a pair that was open that day.
+export const canLogOn = (pairs, product, day, today) =>
+  day <= today && (isDaily(product) || pairWornOn(pairs, product, day, today) !== undefined);
+
 // "Log wear today" on a chosen pair, which may be expired.
 export const wearPair = onOpenPair((data, {pair}, context) =>
   entriesOn(data.wear, pair.productId, context.today).some((entry) => entry.pairId === pair.id)

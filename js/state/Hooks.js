@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {createContext, useCallback, useContext, useRef, useSyncExternalStore} from 'react';
+import {createContext, useCallback, useContext, useMemo, useRef, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {findById} from '../rules/Lists';
+import {canLogOn} from '../rules/Wear';
+import {selectFormats, selectPairs, selectToday, selectWear} from './Selectors';
 
 export const AppContext = createContext(null);
 
@@ -9,11 +11,13 @@ export const useActions = () => useContext(AppContext).actions;
 
 export const useServices = () => useContext(AppContext).services;
 
-export const useAppState = (selector) => useStore(useContext(AppContext).store, selector);
+export const useStoreApi = () => useContext(AppContext).store;
+
+export const useAppState = (selector) => useStore(useStoreApi(), selector);
 
 // For screens that stay mounted behind others: they do no work until they are in front again.
 export function useStateInFront(selector) {
-  const {store} = useContext(AppContext);
+  const store = useStoreApi();
   const navigation = useNavigation();
   const last = useRef();
   const subscribe = useCallback(
@@ -42,4 +46,28 @@ export function useProduct(productId) {
 export function useLensLook({colorName, colorFamily, photoUri}) {
   const {photoFiles} = useServices();
   return {colorName, colorFamily, photo: photoUri ? photoFiles.uriOf(photoUri) : null};
+}
+
+// Today and the region's formats, with the device's picker: what date controls need.
+export function useDates() {
+  return {today: useAppState(selectToday), formats: useAppState(selectFormats), Picker: useServices().DateTimePicker};
+}
+
+function useOwn(selector, productId) {
+  const records = useAppState(selector);
+  return useMemo(() => records.filter((record) => record.productId === productId), [records, productId]);
+}
+
+// One product's pairs and wear, and the props that make a WearDays control toggle its days.
+export function useHistory(product) {
+  const {wearOnDay, removeWear} = useActions();
+  const {today, formats} = useDates();
+  const pairs = useOwn(selectPairs, product.id);
+  const wear = useOwn(selectWear, product.id);
+  return useMemo(() => {
+    const worn = new Set(wear.map((entry) => entry.wornOn));
+    const canLog = (day) => canLogOn(pairs, product, day, today);
+    const onToggle = (day) => (worn.has(day) ? removeWear : wearOnDay)({productId: product.id, day});
+    return {pairs, wear, days: {today, formats, worn, canLog, onToggle}};
+  }, [product, pairs, wear, today, formats, wearOnDay, removeWear]);
 }

@@ -2,7 +2,9 @@ import {createSelectorCreator, lruMemoize} from 'reselect';
 import {shallow} from 'zustand/vanilla/shallow';
 import {balanceOf} from '../rules/Coins';
 import {openPairsByProduct} from '../rules/Countdown';
+import {daysBetween} from '../rules/Days';
 import {reviewableMonths} from '../rules/Reviews';
+import {caseDueOn} from '../rules/Settings';
 import {cardOf, inShelfOrder} from '../rules/Shelf';
 import {summaryOf} from '../rules/Summary';
 
@@ -42,3 +44,9 @@ export const selectCards = derive([selectProducts, selectOpenPairs, selectToday]
 export const selectSummary = derive([selectCards, selectOpenPairs, selectToday], summaryOf);
 
 export const selectReviewableMonths = derive([selectProducts, selectWear, selectToday], reviewableMonths);
+
+// Null while the lens case reminder is off.
+export const selectCaseDaysLeft = derive([selectSettings, selectToday], (settings, today) => {
+  const due = caseDueOn(settings);
+  return due && daysBetween(today, due);
+});

@@ -3,6 +3,7 @@ export const limits = {
   notes: {max: 500},
   lensesPerBox: {min: 1, max: 90},
   sealedBoxes: {min: 0, max: 99},
+  newBoxes: {min: 1, max: 99},
   looseLenses: {min: 0, max: 9999},
   lowStockThreshold: {min: 0, max: 10},
   power: {min: -30, max: 30, step: 0.25},
