@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../controls/Badge';
+import {Button} from '../controls/Button';
+import {Columns} from '../controls/Columns';
+import {Heading} from '../controls/Heading';
+import {Notice} from '../controls/Notice';
+import {Text} from '../controls/Text';
+import {Tile} from '../controls/Tile';
+import {Wrap} from '../controls/Wrap';
+import {isOpen, lifeOf} from '../rules/Countdown';
+import {forecastOf} from '../rules/Forecast';
+import {boxStanding, canTakePair, hasOpenBox, isLowStock, lensesHeld} from '../rules/Stock';
+import {useDates} from '../state/Hooks';
+import {wording} from '../Wording';
+import {OpenButton} from './OpenButton';
+
+const {detail: words, dotted} = wording;
+
+function factsOf(product, box, formats) {
+  const {boxExpiry, colorFamily, lensesPerBox, lowStockThreshold, notes} = product;
+  const expiry = boxExpiry && lensesHeld(product) > 0 && words.boxExpiry(formats.date(boxExpiry), box === 'expired');
+  return [
+    dotted(wording.lives[lifeOf(product)], wording.families[colorFamily], words.perBox(lensesPerBox)),
+    dotted(expiry, words.lowAt(lowStockThreshold)),
+    wording.prescription(product),
+    notes,
+  ].filter(Boolean);
+}
+
+export const StockTile = memo(function Stock({product, pairs}) {
+  const navigation = useNavigation();
+  const {today, formats} = useDates();
+  const {pairsLeft, runsOutOn, expiringUnused} = forecastOf(product, pairs, today);
+  const box = boxStanding(product, today);
+  const openSheet = (name) => () => navigation.navigate(name, {productId: product.id});
+  // With no pair open, the tile above has the button that opens the next one.
+  const offeredAbove = canTakePair(product) && !pairs.some(isOpen);
+
+  return (
+    <Tile>
+      <View style={styles.facts}>
+        <Wrap>
+          <Heading style={styles.title}>{wording.stock(product)}</Heading>
+          {box !== 'fine' && <Badge kind={box} />}
+          {isLowStock(product) && !product.putAway && <Badge kind="lowStock" />}
+        </Wrap>
+        <Text kind="label" tone="primary">
+          {dotted(words.pairsLeft(pairsLeft), runsOutOn && words.runsOut(formats.nearDate(runsOutOn, today)))}
+        </Text>
+        {factsOf(product, box, formats).map((fact, index) => (
+          <Text key={index} kind="small" tone="muted">
+            {fact}
+          </Text>
+        ))}
+      </View>
+      {expiringUnused > 0 && <Notice kind="warning" text={words.expiringUnused(expiringUnused)} />}
+      {hasOpenBox(product) && !offeredAbove && <OpenButton fromOpenBox kind="outlined" product={product} />}
+      <Columns>
+        {(hasOpenBox(product) || !offeredAbove) && <OpenButton kind="outlined" product={product} />}
+        <Button kind="outlined" title={words.restock} onPress={openSheet('Restock')} />
+      </Columns>
+      <Button kind="plain" title={words.openedEarlier} onPress={openSheet('EarlierPair')} style={styles.link} />
+    </Tile>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: {gap: 3},
+  title: {flexGrow: 1, flexShrink: 1},
+  link: {marginVertical: -8},
+});

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../controls/Icon';
+import {Text} from '../controls/Text';
+import {TileHead} from '../controls/TileHead';
+import {WearDays} from '../controls/WearDays';
+import {addDays, dayRange, daysBetween} from '../rules/Days';
+import {useDates} from '../state/Hooks';
+import {wording} from '../Wording';
+
+const words = wording.detail;
+const icons = {opened: 'package-variant', worn: 'eye-outline', discarded: 'trash-can-outline'};
+
+export function TimelineHead({productId, days, empty}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <TileHead
+        title={words.timeline}
+        icon="calendar-month-outline"
+        action={wording.calendar.open}
+        onPress={() => navigation.navigate('Calendar', {productId})}
+      />
+      <WearDays weeks={[dayRange(addDays(days.today, -6), 7)]} {...days} />
+      {empty && (
+        <Text kind="small" tone="muted" style={styles.empty}>
+          {words.emptyTimeline}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function TimelineRow({row: {kind, day, fresh, pastDate}}) {
+  const {today, formats} = useDates();
+  const when = [wording.today, wording.yesterday][daysBetween(day, today)] ?? formats.nearDate(day, today);
+  return (
+    <View accessible testID="timeline-row" style={styles.row}>
+      <Icon name={icons[kind]} size={20} tone={pastDate ? 'danger' : 'primary'} />
+      <Text tone={pastDate ? 'danger' : 'text'} style={styles.what}>
+        {words.events[pastDate ? 'pastDate' : fresh ? 'fresh' : kind]}
+      </Text>
+      <Text kind="small" tone="muted" style={styles.when}>
+        {when}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {marginTop: 8},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 7},
+  what: {flex: 1},
+  when: {maxWidth: '40%', textAlign: 'right'},
+});
