@@ -23,7 +23,7 @@ export function listedBrand(page, brandTerms, phrases) {
     return undefined;
   }
   const isOwnBrand = (term) =>
-    term.group !== 'maker' && isLatin(term.spelling) && (isDistinct(term) || term.group === 'clear');
+    term.group === 'clear' || (term.group === 'color' && isLatin(term.spelling) && isDistinct(term));
   const chosen = (first.group === 'maker' && brandTerms.find(isOwnBrand)) || first;
   const hasLatin = brandTerms.some((term) => term.name === chosen.name && isLatin(term.spelling));
   const printed = page.printed.slice(chosen.start, chosen.end);
@@ -60,5 +60,8 @@ export function brandByPosition(page, phrases) {
   if (!phrase || !couldBeName(phrase)) {
     return undefined;
   }
-  return {text: nameIn(phrase.text), spans: [phrase, ...others.filter(({text}) => phrase.text.includes(text))]};
+  return {
+    text: nameIn(phrase.text),
+    spans: [phrase, ...others.filter(({text}) => ` ${phrase.text} `.includes(` ${text} `))],
+  };
 }

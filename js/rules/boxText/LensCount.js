@@ -56,17 +56,18 @@ const counters = [
       `${AMOUNT}[ -]?(?:${PIECES})(?![a-z])`,
       `${AMOUNT} ?(?:[片枚][装入]?り?|入装?|개입|개(?!월)|매입?|팩|알)`,
       `${SPELLED}片装`,
+      '\\((?:unidade?|single)\\)',
       `(?:${BOX_OF}) ?${AMOUNT}(?! ?(?:${PAIRS}|box))`,
     ]),
   },
-  {each: 2, namesLenses: false, pattern: anyOf([`(?:${AMOUNT}|${SPELLED})[ -]?(?:${PAIRS})`])},
+  {each: 2, namesLenses: false, pattern: anyOf([`(?:${AMOUNT}|${SPELLED})[ -]?(?:${PAIRS})`, `\\((?:${PAIRS})\\)`])},
 ];
 
 // Numbers that belong to a product's name, as in "SofLens 59 contact lenses".
 const MODEL_NUMBER =
   /(?:38|55|58|59|66)(?<=(?:soflens|biomedics|frequency|optima|pienage)\s?\d\d)|2(?<=(?:acuvue|purevision)\s?2)(?!\d)|1(?<=(?:total|precision) ?1)(?!\d)|30(?<=total ?30)/g;
 
-const amountOf = (text) => spelledAmounts[text] ?? Number(text.replace('o', '0'));
+const amountOf = (text = '1') => spelledAmounts[text] ?? Number(text.replace('o', '0'));
 
 export function readLensCount(text) {
   const rest = blank(text, spansOf(text, MODEL_NUMBER));

@@ -21,23 +21,31 @@ const WORDS_PER_HINT = 5;
 
 const count = (...signs) => signs.filter(Boolean).length;
 
-function isReceipt({page, terms}) {
+function isReceipt({page, terms, fields}) {
   const words = new Set(terms.filter((term) => term.kind === 'receipt').map((term) => term.spelling));
   // "Total" is also part of two lens names.
   if (/total ?(?:1|30)(?![\d.,])/.test(page.folded)) {
     words.delete('total');
   }
-  return words.size + count(PRICE.test(page.folded)) >= 2;
+  // A box can carry a price too, and its "BC 8.60" looks like one.
+  const isPriced = PRICE.test(page.folded) && !fields.baseCurve && !fields.diameter;
+  return words.size + count(isPriced) >= 2;
 }
 
-function namesOtherGoods({page, terms}) {
-  const goods = [...terms.filter((term) => term.kind === 'goods'), ...spansOf(page.folded, QUANTITIES)];
+function namesOtherGoods({page, terms, fields}) {
+  // Lens brands name shades after other goods, as in "Cotton Candy".
+  const hasColorBrand = terms.some((term) => term.group === 'color' && isDistinct(term));
+  const isInShade = (term) => hasColorBrand && fields.colorName?.includes(page.printed.slice(term.start, term.end));
+  const goods = [
+    ...terms.filter((term) => term.kind === 'care' || (term.kind === 'goods' && !isInShade(term))),
+    ...spansOf(page.folded, QUANTITIES),
+  ];
   return goods.some((span) => !INCLUDED.test(textBefore(page.folded, span)));
 }
 
 // What no bottle of solution or lens case says, although it mentions contact lenses and their makers.
 function describesLenses({page, terms, fields, countsLenses}) {
-  const {cycle, lensesPerBox, colorFamily, power, baseCurve, diameter} = fields;
+  const {cycle, lensesPerBox, power, baseCurve, diameter} = fields;
   const brands = terms.filter((term) => term.kind === 'brand' && isDistinct(term));
   const saysContactLens = terms.some((term) => term.kind === 'contactLens') || LENS_LIFE.test(page.folded);
   const isColorBrand = saysContactLens && brands.some((term) => term.group === 'color');
@@ -45,7 +53,7 @@ function describesLenses({page, terms, fields, countsLenses}) {
     count(MATERIAL.test(page.folded), power !== undefined, baseCurve, diameter) >= 2 ||
     (countsLenses && (saysContactLens || brands.length > 0)) ||
     (LENS_LIFE.test(page.folded) && lensesPerBox && brands.length > 0) ||
-    (isColorBrand && (colorFamily || (cycle && lensesPerBox)))
+    (isColorBrand && cycle && lensesPerBox)
   );
 }
 
@@ -62,21 +70,20 @@ function soundsLikeLensShade({page, fields: {colorName, colorFamily}}) {
   );
 }
 
-// In "Daily Herald" or "laid daily" the word is part of a sentence.
-function isLifeInProse({page, phrases, lifeSpans}) {
+// In "Daily Herald" or "laid daily" the word is part of a sentence, and "2W" may be watts.
+function isLifeDoubtful({page, phrases, lifeSpans}) {
   const touches = (a, b) => b.start === a.end + 1 && page.folded[a.end] === ' ';
   const prose = phrases.filter(({text}) => !familyOfName(text));
-  return lifeSpans.every(
-    (span) => /^[a-z]+$/.test(span.text) && prose.some((phrase) => touches(phrase, span) || touches(span, phrase)),
-  );
+  const isInProse = (span) => prose.some((phrase) => touches(phrase, span) || touches(span, phrase));
+  return lifeSpans.every((span) => /^\d[dwm]$/.test(span.text) || (/^[a-z]+$/.test(span.text) && isInProse(span)));
 }
 
 function countHints(reading) {
   const {page, terms, fields, brandName, countsLenses} = reading;
+  // Makers sell much besides lenses.
+  const isLensBrand = (term) => term.kind === 'brand' && (term.group !== 'maker' || fields.colorName);
   const isAsListed = (term) => !term.isStrict && term.edits === 0 && term.end - term.start <= term.spelling.length;
-  const brands = new Set(
-    terms.filter((term) => term.kind === 'brand' && isAsListed(term)).map((term) => term.spelling),
-  );
+  const brands = new Set(terms.filter((term) => isLensBrand(term) && isAsListed(term)).map((term) => term.spelling));
   const standsAsShade =
     fields.colorName && (page.folded.includes(' - ') || fields.colorName.split(' ').every(isShadeWord));
   return (
@@ -86,8 +93,9 @@ function countHints(reading) {
       terms.some((term) => term.kind === 'lens'),
       fields.colorFamily || (brandName && standsAsShade),
       soundsLikeLensShade(reading),
-      fields.cycle && (brandName || !isLifeInProse(reading)),
-      fields.lensesPerBox && (brandName || countsLenses || (fields.cycle && fields.colorName)),
+      fields.cycle && (brandName || !isLifeDoubtful(reading)),
+      fields.lensesPerBox &&
+        ((brandName && terms.some(isLensBrand)) || countsLenses || (fields.cycle && fields.colorName)),
       fields.power !== undefined,
       fields.baseCurve,
       fields.diameter || LENS_WIDTH.test(page.folded),
@@ -116,6 +124,8 @@ export function isLensBox(reading) {
     term.kind === 'contactLens' || (term.group === 'clear' && !term.isStrict && term.edits === 0);
   return (
     !namesOtherGoods(reading) &&
-    (reading.terms.some(isDecisive) || LENS_LIFE.test(reading.page.folded) || hasEnoughHints(reading))
+    (reading.terms.some(isDecisive) ||
+      [LENS_LIFE, MATERIAL].some((sign) => sign.test(reading.page.folded)) ||
+      hasEnoughHints(reading))
   );
 }

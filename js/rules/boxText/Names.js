@@ -4,14 +4,13 @@ import {leftoverPhrases} from './Phrases';
 import {readShade} from './Shade';
 import {textBefore} from './Spans';
 
-const KEYWORD_KINDS = ['contactLens', 'lens', 'tint', 'boilerplate'];
+const KEYWORD_KINDS = ['contactLens', 'lens', 'tint', 'boilerplate', 'care'];
 const SAYS_COLORED = /colou?r|couleur|farb|circle|cosmetic|[美彩]瞳|彩片|カラ|[컬칼][러라]/i;
 
 // Reads the brand and the shade from what the other rules left. `terms` are the vocabulary found in the page.
 export function readNames(page, terms, readSpans) {
   const brandTerms = terms.filter((term) => term.kind === 'brand');
-  const isExtra = (term) => term.kind === 'goods' && /(?:\+|with|free|com|ml) ?$/.test(textBefore(page.folded, term));
-  const known = [...readSpans, ...terms.filter((term) => KEYWORD_KINDS.includes(term.kind) || isExtra(term))];
+  const known = [...readSpans, ...terms.filter((term) => KEYWORD_KINDS.includes(term.kind))];
   const unknown = leftoverPhrases(page, [...known, ...brandTerms]);
   const listed = listedBrand(page, brandTerms, unknown);
 

@@ -1,7 +1,7 @@
 import {limits} from '../../tables/Limits';
 import {agreedValue, anyOf, blank, spansOf} from './Spans';
 
-const GAP = '(?:\\([a-z.]{1,4}\\))?[\\s.:=/)\\]】]{0,4}';
+const GAP = '(?: ?\\([^\\d()\\n]{1,12}\\))?[\\s.:=/)\\]】]{0,4}';
 const labeled = (labels, value) => `(?<![a-z])(?:${labels})${GAP}${value}`;
 
 const MM = '(?!\\d)(?: ?mm)?';

@@ -10,7 +10,9 @@ const clip = (text, length) => (text.length > length ? text.slice(0, length).rep
 
 // The lines as one text, both as printed and folded. A span is `{start, end}` and means the same in either.
 export function pageOf(lines) {
-  const tidyLines = lines.slice(0, MAX_LINES).map((line) => tidy(clip(line, MAX_LINE_LENGTH).replace(/&nbsp;/g, ' ')));
+  const tidyLines = lines
+    .slice(0, MAX_LINES)
+    .map((line) => tidy(clip(line, MAX_LINE_LENGTH).replace(/&nbsp;|\*/g, ' ')));
   const printed = clip(tidyLines.filter(Boolean).join('\n'), MAX_LENGTH);
   return {printed, folded: fold(printed)};
 }

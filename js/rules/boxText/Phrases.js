@@ -5,12 +5,14 @@ import {isJoiningWord} from './Vocabulary';
 export const MATERIAL = /[a-z]{2,10} ?f[il1]{2}con(?: ?[a-d](?![a-z]))?|polymacon/;
 export const QUANTITY =
   /(?<![a-z\d])\d{1,4}(?:[.,]\d\d?)? ?(?:ml|fl\.? ?oz|oz|mg|kg|g|lbs?|gb|mah|cm|inch|毫升)(?![a-z])/;
-export const TONE_COUNT = /[1-4][ -]?(?:tones?(?![a-z])|칼라|컬러|콘|톤)/;
+export const TONE_COUNT = /(?:[1-4]|(?<![a-z])(?:bi|tri|two|three))[ -]?(?:(?:tones?|kolor)(?![a-z])|칼라|컬러|콘|톤)/;
 
 const NEVER_A_NAME = anyOf([
   MATERIAL,
   QUANTITY,
   TONE_COUNT,
+  /(?<![a-z\d])x ?\d\d?(?![a-z\d])/,
+  /(?<![a-z])(?:p?hema|mpc)(?![a-z])/,
   /(?:(?<![a-z])[a-z]{1,2})?[$€£¥₩₹] ?[\d.,]+|\d[\d.,]{0,9} ?[€円元원]/,
   /\d[\d.,]{0,5} ?(?:% ?(?:water|h2o|off)?|mm|[箱盒])/,
   /(?:made in|manufactured|distributed|imported|fabricado|fabrique|hergestellt|caution|warning|www\.|https?:).*/,

@@ -3,7 +3,7 @@ import {familyOfName} from '../ColorFamily';
 import {couldBeName, phraseOf} from './Phrases';
 import {agreedValue, overlap, textAfter, textBefore} from './Spans';
 import {keyOf} from './TermFinder';
-import {findShades, isLatin, isSeries, shadesOf} from './Vocabulary';
+import {findShades, isLatin, isSeries, isTintWord, shadesOf} from './Vocabulary';
 
 const COLOR_LABEL =
   /(?:(?<![a-z])(?:colou?r(?: name)?|shade|cor|tono|couleur|teinte|farbe)|颜色|花色|色号|色|カラー名?|색상|컬러) ?:\s?$/;
@@ -84,9 +84,14 @@ function coloredShade(page, colored) {
   return agreedValue(choices.map(({text}) => familyOfName(text))) && choices[0].text;
 }
 
+const isNoise = ({text, words}) =>
+  isLatin(text)
+    ? !/[a-z]{3}/i.test(text) || words.some((word) => /^[^aeiouy\d]{2,}$|[a-z]\d[a-z]/.test(word.text))
+    : text.length < 2;
+
 // A name without a color counts only where a shade would stand: set off by a mark, or the one name left on a label.
 function colorlessShade(page, names) {
-  const plausible = names.filter(({text}) => (isLatin(text) ? /[a-z]{3}/i.test(text) : text.length > 1));
+  const plausible = names.filter((phrase) => !isNoise(phrase) && !isTintWord(phrase.text));
   const setOff = plausible.filter((phrase) => isSetOff(page, phrase));
   const outsideBrackets = setOff.filter((phrase) => !/\( ?$/.test(textBefore(page.folded, phrase)));
   const isLabel = page.folded.split('\n').length <= MAX_LABEL_LINES;

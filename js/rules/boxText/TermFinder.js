@@ -4,7 +4,7 @@ import {withoutOverlaps} from './Spans';
 
 // Digits and the letters of the scripts covered. Babel would expand \p{L} to 10 kB at each use.
 const KEY_CHARACTER = /[a-z\d\u0621-\u064a\u3041-\u3096\u30a1-\u30faー\u4e00-\u9fff\uac00-\ud7af]/g;
-const WORD = /[a-z]+|[\u0621-\u064a]+|[\u30a1-\u30faー]+|[\uac00-\ud7af]+|\d+/g;
+const WORD = /[a-z]+(?:['’]s)?|[\u0621-\u064a]+|[\u30a1-\u30faー]+|[\uac00-\ud7af]+|\d+/g;
 const SYLLABIC = /^[\u30a1-\u30fa\uac00-\ud7af]/;
 const HANGUL = /^[\uac00-\ud7af]/;
 
@@ -64,7 +64,10 @@ function nearMatches({letters, isEdge}, at, entry) {
   const matches = [];
   const longest = Math.min(entry.key.length + entry.edits, letters.length - at);
   for (let length = entry.key.length - entry.edits; length <= longest; length++) {
-    const edits = isEdge(at + length) || entry.edits > 1 ? distance(entry.key, letters.slice(at, at + length)) : 0;
+    const end = at + length;
+    // Only a long term may be both misread and fused, and then it must leave enough for another word.
+    const mayEnd = isEdge(end) || (entry.edits > 1 && !isEdge(end + 1) && !isEdge(end + 2));
+    const edits = mayEnd ? distance(entry.key, letters.slice(at, end)) : 0;
     if (edits > 0 && edits <= entry.edits) {
       matches.push({entry, at, length, edits});
     }

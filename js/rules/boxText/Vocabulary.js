@@ -3,6 +3,7 @@ import {
   boilerplate,
   contactLensWords,
   joiningWords,
+  lensCare,
   lensWords,
   otherGoods,
   receiptWords,
@@ -67,6 +68,7 @@ const finder = lazy(() =>
     ...keywordTerms(lensWords, 'lens'),
     ...keywordTerms(tintWords, 'tint'),
     ...boilerplateTerms(),
+    ...refusingTerms(lensCare, 'care'),
     ...refusingTerms(otherGoods, 'goods'),
     ...refusingTerms(receiptWords, 'receipt'),
   ]),
@@ -82,4 +84,5 @@ export const shadesOf = (brandName) => itemsOf(shadesByBrand[brandName]);
 export const isSeries = (text, brandName) => seriesKeys(brandName).has(keyOf(text));
 export const isShadeWord = (word) => shadeWordKeys().has(keyOf(word));
 export const isPlainModifier = (word) => wordKeys(plainModifiers).has(keyOf(word));
+export const isTintWord = (word) => wordKeys(tintWords).has(keyOf(word));
 export const isJoiningWord = (word) => wordKeys(joiningWords).has(keyOf(word));

@@ -111,7 +111,9 @@ const brazilian = `
   Bioblue
   Hidrocor
   Hidrosoft
+  Lunare
   Magic Top?
+  Natural Colors?
   Natural Vision?
   Optolentes
   Optycolor
@@ -155,6 +157,12 @@ const mainlandChinese = `
   Sweet Color?
   Weicon, 卫康
   科莱博
+  诺思
+  依视明
+  艾爵
+  奥克拉
+  爱漾
+  舒透
   安瞳
   澜柏
   欧舒天
@@ -185,6 +193,7 @@ const japanese = `
   feliamo, フェリアモ
   FLANMY, フランミー
   Fomomy, フォモミ
+  Gal Never Die, ギャルネバーダイ
   Harne, ハルネ
   Heroine Make?, ヒロインメイク?
   Kaica, カイカ

@@ -9,7 +9,8 @@ export const contactLensWords = `contact lens, contact lenses, brand contact len
 
 // Cameras and glasses have these too.
 export const lensWords = `lens, lenses, contacts, lente, lentes, lentille, lentilles, Linsen, レンズ, コンタクト, 렌즈, عدسات,
-  toric, astigmatism, multifocal, hydrogel, silicone hydrogel, limbal ring`;
+  toric, astigmatism, multifocal, hydrogel, silicone hydrogel, limbal ring, graduada, graduadas, com grau,
+  tórica, tóricas, astigmatismo, miopia`;
 
 // Words that say the lenses have a color without naming it.
 export const tintWords = `color, colors, colour, colours, colored, coloured, cosmetic, colorblends, colorblend,
@@ -25,9 +26,9 @@ export const boilerplate = `contact, soft contact, disposable, disposables, repl
   SmartShield, Aquaform, AquaComfort, MoistureSeal, high definition, power, powered, prescription, non-prescription,
   Rx only, base curve, diameter, BC, DIA, PWR, SPH, CYL, axis, lot, ref, material, pack, box, pair, pairs, pcs, contents,
   trial, sample, not for sale, new, sale, free, free shipping, original, official, premium, collection, series,
-  edition, unisex, for dark eyes, for brown eyes, for women, for men, natural look, one size, EXP, MFG, made in,
-  desechables, blandas, reemplazo, graduadas, graduación, caja, uso diario, descarte, descartável, descartáveis,
-  gelatinosa, gelatinosas, grau, com grau, caixa, par, kit, troca, astigmatismo, miopia, souples, jetables, boîte,
+  edition, unisex, for dark eyes, for brown eyes, for women, for men, one size, EXP, MFG, made in,
+  desechables, blandas, reemplazo, graduación, caja, uso diario, descarte, descartável, descartáveis,
+  gelatinosa, gelatinosas, grau, caixa, par, kit, troca, incolor, souples, jetables, boîte,
   correction, renouvellement, port journalier, weich, weiche, Stärke, Packung, Dioptrien,
   dioptric, diopter, dioptrické, nedioptrické,
   软性, 亲水, 软性亲水, 透明片, 近视, 散光, 硅水凝胶, 矽水胶, 水凝胶, 抗蓝光, 滤蓝光, 防蓝光, 非球面, 高透氧, 含水量, 保湿,
@@ -40,13 +41,15 @@ export const boilerplate = `contact, soft contact, disposable, disposables, repl
 export const joiningWords = `and by for from in of per the to with x com con da de do e em en para por y avec et pour
   für mit und von 装 型 式 用 入 入り 新 盒 箱 용`;
 
-export const otherGoods = `solution, multipurpose, multi-purpose, saline, cleaner, cleaning, disinfecting, peroxide,
+export const lensCare = `solution, multipurpose, multi-purpose, saline, cleaner, cleaning, disinfecting, peroxide,
   eye drops, drops, rewetting, lubricant, case, tweezers, applicator, remover, renu, Opti-Free, AOSept, Clear Care,
   RevitaLens, solución, solução, líquido, gotas, colírio, estojo, estuche, étui, gouttes, Lösung, Kombilösung,
   Kochsalzlösung, Pflegemittel, Augentropfen, Behälter, 护理液, 保养液, 清洁液, 润眼液, 润滑液, 眼药水, 滴眼液, 药水, 食盐水,
   伴侣盒, 双联盒, 收纳盒, 清洗器, 洗浄液, 保存液, 装着液, 消毒液, 目薬, ケース, 세척액, 보존액, 관리용액, 다목적, 식염수,
-  인공눈물, 케이스, محلول,
-  glasses, sunglasses, eyeglasses, goggles, frame, polarized, readers, gafas, lentes de sol, óculos, lunettes, Brille,
+  인공눈물, 케이스, محلول, Systane, Hydration Plus, Hydration Boost`;
+
+export const otherGoods = `glasses, sunglasses, eyeglasses, goggles, frame,
+  polarized, readers, gafas, lentes de sol, óculos, lunettes, Brille,
   Sonnenbrille, 太阳镜, 太阳眼镜, 墨镜, 镜框, 镜架, 老花镜, サングラス, メガネ, 선글라스, 안경테,
   camera, compact lens, compact lenses, zoom, filter, lens cap, hood, telescope, magnifier, Canon, Nikon, Sony, 镜头, 相机,
   カメラ, 카메라, phone, smartphone, iPhone, Samsung, laptop, charger, cable, battery, headphone, earbuds, watch, ink,

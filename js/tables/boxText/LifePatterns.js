@@ -19,7 +19,7 @@ export const lifePatterns = {
       wordOf('daily|diari[ao]s?|journalieres?|journalier|quotidien(?:nes?)?|tageslinsen?'),
       '[每一1]?日抛|ワンデー|ワンデイ|1デー|1日(?:使い捨て|交换)|원데이|하루용|1일용|[1일]회용|(?:하루|1일) ?착용',
     ],
-    timed: [spanOf(ONE, 'dia|jour|tag')],
+    timed: [spanOf(ONE, 'dia|jour|tag'), wordOf('1d')],
   },
   twoWeeks: {
     named: [
@@ -27,7 +27,7 @@ export const lifePatterns = {
       wordOf('quin[cz]ena(?:l|les|is)|bi-?mensuel(?:les?)?'),
       '[双两二2]\\s?周抛?(?![間年])|半\\s?月抛|14[日天]抛|(?:2|ツー)ウ[ィイ]ーク|2周間(?:使い捨て|交换)|2주 ?착?용',
     ],
-    timed: [spanOf('2|two|dos|duas|deux|zwei', WEEKS), spanOf('14|15', DAYS), '2周間|2주'],
+    timed: [spanOf('2|two|dos|duas|deux|zwei', WEEKS), spanOf('14|15', DAYS), wordOf('2w'), '2周間|2주'],
   },
   monthly: {
     named: [
@@ -35,7 +35,7 @@ export const lifePatterns = {
       wordOf('mensual(?:es)?|mensa(?:l|is)|mensuel(?:les?)?|monatslinsen?|monatlich'),
       '(?:每|[一1]个?)?月抛|ワンマンス|1マンス|マンスリー|먼슬리|한 ?달 ?착?용|1개월용',
     ],
-    timed: [spanOf(ONE, MONTHS), spanOf('30', DAYS), spanOf('4', WEEKS), `[1一한]${ASIAN_MONTHS}`],
+    timed: [spanOf(ONE, MONTHS), spanOf('30', DAYS), spanOf('4', WEEKS), wordOf('1m'), `[1一한]${ASIAN_MONTHS}`],
   },
   threeMonths: {
     named: [

@@ -57,4 +57,5 @@ export const plainModifiers = `dark light deep navy sky jet natural classic warm
 // Korean shops often name a lens by its line and color alone. These are the words that their lines are made of.
 export const koreanShadeWords = `스페니쉬 러시안 스칸디 비비링 프렌치 글로이 무드나잇 시크리스 심포니 제니스 미스티 리얼링
   더블틴트 아이라이터 샤인터치 에버샤인 퓨어틴 아이틴 누디 체리문 크리스탈 크리스틴 내츄럴 루미너스 글로우 글리터
-  샤이닝 트윙클 스모키 시크릿 엔젤 루나 오로라 블룸 듀이 헤이즐 써클 서클 홍채 눈물 물광 혼혈 토릭`;
+  샤이닝 트윙클 스모키 시크릿 엔젤 루나 오로라 블룸 듀이 헤이즐 써클 서클 홍채 눈물 물광 혼혈 토릭
+  벨벳 쥬얼 주얼 샤인 비비드 쉬어 시크 프리즘 판타지 아이리스 아이돌 로제 디어 뮤즈 멜로우`;

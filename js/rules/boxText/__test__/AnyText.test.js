@@ -1,26 +1,19 @@
 import fc from 'fast-check';
-import {colorFamilies} from '../../../tables/ColorFamilies';
-import {lives} from '../../../tables/Cycles';
-import {limits} from '../../../tables/Limits';
-import {readDateText} from '../../DateText';
+import {formValuesOf, productFieldsOf, productFieldsOfBox, productSchema} from '../../Forms';
 import {fold, tidy} from '../Fold';
 import {readBoxText} from '..';
 
-const within = ({min, max}, value) => typeof value === 'number' && value >= min && value <= max;
-const isName = (text) => text === text.trim() && !text.includes('\n') && within(limits.name, text.length);
-const accepts = {
-  brand: isName,
-  colorName: isName,
-  colorFamily: (family) => colorFamilies.includes(family),
-  cycle: (cycle) => Object.values(lives).some((life) => life.cycle === cycle),
-  replaceAfterDays: (days, {cycle}) =>
-    days > 0 && Object.values(lives).some((life) => life.cycle === cycle && life.replaceAfterDays === days),
-  lensesPerBox: (count) => Number.isInteger(count) && within(limits.lensesPerBox, count),
-  boxExpiry: (day) => readDateText(day).day === day,
-  power: (power) => within(limits.power, power) && power % limits.power.step === 0 && !Object.is(power, -0),
-  baseCurve: (curve) => within(limits.baseCurve, curve),
-  diameter: (diameter) => within(limits.diameter, diameter),
-};
+const refused = () => 'refused';
+const schema = productSchema({tooLong: refused, wholeNumber: refused, power: refused, millimeters: refused});
+
+// What the form saves when the wearer fills in only the required fields that the box left blank.
+function savedFrom(fields) {
+  const typed = {brand: 'Typed', colorName: 'Typed', cycle: 'daily'};
+  const {value, error} = schema.validate(
+    formValuesOf({...typed, ...fields}, (power) => `${power > 0 ? '+' : ''}${power}`),
+  );
+  return error ?? productFieldsOf(value);
+}
 
 const boxWords =
   'Acuvue,Bella,海昌,Glow,Hazel,Gray,棕,ブルー,Monthly,半年抛,day,months,lenses,片装,pairs,EXP,MFG,(17),Mar,PWR,BC,DIA,度,Color:,Brand:,with,constructor,-,+,/,.,(,#,&'.split(
@@ -39,13 +32,13 @@ const line = fc
   .tuple(fc.array(piece, {maxLength: 6}), fc.constantFrom(' ', ''))
   .map(([pieces, gap]) => pieces.join(gap));
 
-test('any text gives only fields that the form accepts', () => {
+test('any text gives only fields that the form saves unchanged', () => {
   const seen = new Set();
   fc.assert(
     fc.property(fc.array(line), fc.constantFrom('', 'contact lenses'), (lines, lastLine) => {
-      const fields = readBoxText([...lines, lastLine]);
+      const fields = productFieldsOfBox(readBoxText([...lines, lastLine]));
       Object.keys(fields).forEach((field) => seen.add(field));
-      expect(Object.entries(fields).filter(([field, value]) => !accepts[field](value, fields))).toEqual([]);
+      expect(savedFrom(fields)).toMatchObject(fields);
     }),
     {seed: 1, numRuns: 1500},
   );

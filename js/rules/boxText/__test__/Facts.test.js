@@ -28,6 +28,7 @@ describe('life', () => {
     twoWeeks: [
       '2 weeks',
       'Bi-weekly',
+      '2W',
       '14 days',
       '雙週拋',
       '半月抛',
@@ -127,6 +128,7 @@ describe('lenses per box', () => {
     ['Box of 6', 6],
     ['10pcs', 10],
     ['One pair', 2],
+    ['(par)', 2],
     ['5 pairs (10 lenses)', 10],
     ['Caixa com 1 par', 2],
     ['２０片裝', 20],
@@ -210,6 +212,7 @@ describe('power, base curve and diameter', () => {
   test.each([
     'PWR -3.25 BC 8.6 DIA 14.2',
     'BC8.6DIA14.2D-3.25',
+    '*Power*: -3.25\nBC (Radius): 8.6\nDIA (全体): 14.2',
     'BC DIA PWR\n8.6 14.2 -3.25',
     'SPH: − 3.25\nB.C.: 8.60mm\nDIA: 14.20mm\nG.DIA 13.4mm',
     'Grau -3,25 Curva base 8,6 Diâmetro 14,2',

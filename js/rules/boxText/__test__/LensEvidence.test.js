@@ -32,6 +32,11 @@ test.each([
   'Sunflower Seed\nHoney',
   '무선 마우스 그레이',
   'Fresh daisies',
+  "Victoria's Secret Pink Mist",
+  'Johnson & Johnson\nBandages\n30 count',
+  'Alcon',
+  'Hydron\nContact lens case\nBlue',
+  'Brightco\n2W\nBlue',
   'A fresh look at modern history',
 ])('%j gives no field', (text) => {
   expect(read(text)).toEqual({});
@@ -45,6 +50,8 @@ test.each([
   ['BC 8.6 DIA 14.2\nEXP 2029-03', {baseCurve: 8.6, boxExpiry: '2029-03-31'}],
   ['Zorbi\nBlue\nDaily', {brand: 'Zorbi', colorName: 'Blue', cycle: 'daily'}],
   ['Zorbi - Crystal Gray', {brand: 'Zorbi', colorName: 'Crystal Gray'}],
+  ['Lazord - Cotton Candy', {brand: 'Lazord', colorName: 'Cotton Candy'}],
+  ['Contact lenses\nChange monthly\nBC 8.60', {cycle: 'monthly', baseCurve: 8.6}],
   ['FreshLook', {brand: 'FreshLook'}],
 ])('%j is a lens box', (text, fields) => {
   expect(read(text)).toMatchObject(fields);
