@@ -99,6 +99,8 @@ export function buildTheme({isDark, isNarrow, fontScale, textZoom}) {
     isDark,
     colors,
     gutter,
+    isNarrow,
+    isLargeText: fontScale * textZoom > 1.3,
     textScale: fontScale * textZoom,
     type: Object.fromEntries(type),
     standings: {

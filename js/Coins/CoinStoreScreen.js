@@ -40,6 +40,7 @@ export function CoinStoreScreen({navigation, route}) {
   const sections = useMemo(() => historyOf(ledger), [ledger]);
   const header = (
     <>
+      {balance < coinCosts[neededFor] && <Notice kind="warning" text={words.needed[neededFor]} />}
       <Tile style={styles.balance}>
         <Icon name="circle-multiple" size={44} tone="soonRing" />
         <Text kind="small" tone="muted">
@@ -56,9 +57,8 @@ export function CoinStoreScreen({navigation, route}) {
       <Notice text={words.note} />
     </>
   );
-  const short = neededFor && balance < coinCosts[neededFor];
   return (
-    <Screen title={words.title} subtitle={short && words.needed[neededFor]} onBack={navigation.goBack}>
+    <Screen title={words.title} onBack={navigation.goBack}>
       <TileList header={header} sections={sections} />
     </Screen>
   );

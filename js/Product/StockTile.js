@@ -6,7 +6,7 @@ import {Button} from '../controls/Button';
 import {Columns} from '../controls/Columns';
 import {Heading} from '../controls/Heading';
 import {Notice} from '../controls/Notice';
-import {Text} from '../controls/Text';
+import {isLongName, Text} from '../controls/Text';
 import {Tile} from '../controls/Tile';
 import {Wrap} from '../controls/Wrap';
 import {isOpen, lifeOf} from '../rules/Countdown';
@@ -19,9 +19,10 @@ import {OpenButton} from './OpenButton';
 const {detail: words, dotted} = wording;
 
 function factsOf(product, box, formats) {
-  const {boxExpiry, colorFamily, lensesPerBox, lowStockThreshold, notes} = product;
+  const {brand, colorName, boxExpiry, colorFamily, lensesPerBox, lowStockThreshold, notes} = product;
   const expiry = boxExpiry && lensesHeld(product) > 0 && words.boxExpiry(formats.date(boxExpiry), box === 'expired');
   return [
+    [brand, colorName].some(isLongName) && dotted(colorName, brand),
     dotted(wording.lives[lifeOf(product)], wording.families[colorFamily], words.perBox(lensesPerBox)),
     dotted(expiry, words.lowAt(lowStockThreshold)),
     wording.prescription(product),

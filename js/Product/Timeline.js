@@ -4,6 +4,7 @@ import {Icon} from '../controls/Icon';
 import {Text} from '../controls/Text';
 import {TileHead} from '../controls/TileHead';
 import {WearDays} from '../controls/WearDays';
+import {Wrap} from '../controls/Wrap';
 import {addDays, dayRange, daysBetween} from '../rules/Days';
 import {useDates} from '../state/Hooks';
 import {wording} from '../Wording';
@@ -37,12 +38,12 @@ export function TimelineRow({row: {kind, day, fresh, pastDate}}) {
   return (
     <View accessible testID="timeline-row" style={styles.row}>
       <Icon name={icons[kind]} size={20} tone={pastDate ? 'danger' : 'primary'} />
-      <Text tone={pastDate ? 'danger' : 'text'} style={styles.what}>
-        {words.events[pastDate ? 'pastDate' : fresh ? 'fresh' : kind]}
-      </Text>
-      <Text kind="small" tone="muted" style={styles.when}>
-        {when}
-      </Text>
+      <Wrap style={styles.texts}>
+        <Text tone={pastDate ? 'danger' : 'text'}>{words.events[pastDate ? 'pastDate' : fresh ? 'fresh' : kind]}</Text>
+        <Text kind="small" tone="muted">
+          {when}
+        </Text>
+      </Wrap>
     </View>
   );
 }
@@ -50,6 +51,5 @@ export function TimelineRow({row: {kind, day, fresh, pastDate}}) {
 const styles = StyleSheet.create({
   empty: {marginTop: 8},
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 7},
-  what: {flex: 1},
-  when: {maxWidth: '40%', textAlign: 'right'},
+  texts: {flex: 1, justifyContent: 'space-between'},
 });

@@ -9,7 +9,7 @@ import {Lens} from '../controls/Lens';
 import {LensName} from '../controls/LensName';
 import {Row} from '../controls/Row';
 import {Screen} from '../controls/Screen';
-import {Text} from '../controls/Text';
+import {isLongName, Text} from '../controls/Text';
 import {Tile} from '../controls/Tile';
 import {TileList} from '../controls/TileList';
 import {addMonths, monthLength} from '../rules/Days';
@@ -54,7 +54,7 @@ export function ReviewScreen({navigation, route}) {
           <Text kind="small" tone="muted" centered>
             {words.mostWorn}
           </Text>
-          <Text kind="display" centered>
+          <Text kind={isLongName(top.colorName) ? 'title' : 'display'} centered>
             {top.colorName}
           </Text>
           <Text kind="small" tone="muted" centered>

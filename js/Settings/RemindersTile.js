@@ -69,4 +69,4 @@ export function RemindersTile() {
   );
 }
 
-const styles = StyleSheet.create({tile: {gap: 4}});
+const styles = StyleSheet.create({tile: {gap: 8}});

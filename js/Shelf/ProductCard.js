@@ -61,12 +61,12 @@ export const ProductCard = memo(function Card({card, onOpen, onWear}) {
   );
 });
 
-const useStyles = themedStyles(({tile, standings, textScale}) => ({
+const useStyles = themedStyles(({tile, standings, textScale, isNarrow}) => ({
   card: {...tile, flexGrow: 1, borderRadius: 14, paddingLeft: 11, paddingRight: 6, paddingVertical: 10},
   ...Object.fromEntries(
     Object.entries(standings).map(([standing, {ring}]) => [standing, {boxShadow: `0 0 9px ${ring}59`}]),
   ),
-  life: {alignSelf: 'flex-start'},
+  life: {alignSelf: 'flex-start', marginBottom: isNarrow ? 10 : 0},
   // A line is kept free, so that a new badge does not push the shelf down.
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: 4, minHeight: 15 * textScale + 6},
 }));

@@ -27,7 +27,7 @@ export function CameraStep({busy, onCapture, onPick}) {
       <View style={unavailable ? styles.hidden : styles.stage}>
         <Viewfinder ref={camera} active={focused} onStatus={setStatus} style={StyleSheet.absoluteFill} />
         <View style={styles.guide} />
-        <Text kind="label" tone="onCamera" centered style={styles.hint}>
+        <Text kind="fitted" tone="onCamera" centered style={styles.hint}>
           {words.guide}
         </Text>
       </View>
@@ -60,7 +60,6 @@ const useStyles = themedStyles(({colors, column, gutter}) => ({
     flex: 1,
     marginHorizontal: gutter,
     padding: 20,
-    gap: 16,
     borderRadius: 18,
     overflow: 'hidden',
     alignItems: 'center',
@@ -78,6 +77,9 @@ const useStyles = themedStyles(({colors, column, gutter}) => ({
     boxShadow: '0 0 0 999px #00000066',
   },
   hint: {
+    position: 'absolute',
+    bottom: 12,
+    marginHorizontal: 12,
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 14,

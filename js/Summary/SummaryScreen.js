@@ -2,12 +2,14 @@ import {useMemo} from 'react';
 import {Button} from '../controls/Button';
 import {Columns} from '../controls/Columns';
 import {Figure} from '../controls/Figure';
+import {IconButton} from '../controls/IconButton';
 import {Message} from '../controls/Message';
 import {Screen} from '../controls/Screen';
 import {Tile} from '../controls/Tile';
 import {TileList} from '../controls/TileList';
 import {useStateInFront} from '../state/Hooks';
 import {selectSummary} from '../state/Selectors';
+import {useTheme} from '../Theme';
 import {wording} from '../Wording';
 import {LensCaseTile} from './LensCaseTile';
 import {LowStockHead} from './LowStockHead';
@@ -29,13 +31,15 @@ const sectionsOf = (lists) =>
 export function SummaryScreen({navigation}) {
   const {sealedBoxes, activePairs, lists} = useStateInFront(selectSummary);
   const sections = useMemo(() => sectionsOf(lists), [lists]);
-  const calendar = (
-    <Button
-      kind="plain"
-      icon="calendar-month-outline"
-      title={wording.calendar.open}
-      onPress={() => navigation.navigate('Calendar')}
-    />
+  const calendar = {
+    icon: 'calendar-month-outline',
+    label: wording.calendar.open,
+    onPress: () => navigation.navigate('Calendar'),
+  };
+  const actions = useTheme().isLargeText ? (
+    <IconButton {...calendar} />
+  ) : (
+    <Button kind="plain" title={calendar.label} {...calendar} />
   );
   const header = (
     <>
@@ -52,7 +56,7 @@ export function SummaryScreen({navigation}) {
     </>
   );
   return (
-    <Screen title={words.title} actions={calendar}>
+    <Screen title={words.title} actions={actions}>
       <TileList header={header} sections={sections} />
     </Screen>
   );

@@ -38,7 +38,7 @@ const useStyles = themedStyles(({colors}) => ({
   pill: {
     minHeight: 48,
     maxWidth: '100%',
-    paddingHorizontal: 16,
+    paddingHorizontal: 10,
     paddingVertical: 8,
     borderRadius: 24,
     flexDirection: 'row',

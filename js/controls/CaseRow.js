@@ -10,7 +10,7 @@ export function CaseRow({daysLeft, onReplace}) {
   return (
     <Columns>
       <View accessible>
-        <Text kind="heading">{words.title}</Text>
+        <Text kind="strong">{words.title}</Text>
         <Text kind="small" tone={daysLeft > 0 ? 'muted' : 'danger'}>
           {words.due(daysLeft)}
         </Text>

@@ -35,8 +35,8 @@ export function DayDisc({day, role = 'checkbox', label, checked, isToday, picked
   );
 }
 
-const useStyles = themedStyles(({colors, textScale}) => {
-  const pupil = textScale > 1.3 ? 33 : 26;
+const useStyles = themedStyles(({colors, isLargeText}) => {
+  const pupil = isLargeText ? 31 : 26;
   return {
     target: {height: touchSize, alignItems: 'center', justifyContent: 'center'},
     disc: {position: 'absolute', width: 40, height: 40, borderRadius: 20, overflow: 'hidden', flexDirection: 'row'},

@@ -25,7 +25,7 @@ export function DayField({Picker, formats, today, max, hint, warningOf, ...props
       <TextField
         keyboardType="numbers-and-punctuation"
         hint={warning || (day ? formats.date(day) : hint)}
-        hintTone={warning ? 'soon' : 'muted'}
+        hintTone={warning ? 'soon' : undefined}
         trailing={
           <IconButton
             icon={picking ? 'chevron-up' : 'calendar-blank-outline'}

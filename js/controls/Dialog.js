@@ -23,7 +23,7 @@ export function Dialog({question: {title, lines, confirm, decline, danger}, onAn
               <Text key={line}>{line}</Text>
             ))}
           </ScrollView>
-          <Columns>
+          <Columns least={118}>
             {decline && <Button kind="outlined" title={decline} onPress={() => onAnswer(false)} />}
             <Button kind={danger ? 'danger' : 'filled'} title={confirm} onPress={() => onAnswer(true)} />
           </Columns>

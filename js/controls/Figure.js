@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {themedStyles} from '../Theme';
-import {Text} from './Text';
+import {isLongName, Text} from './Text';
 
 // One labeled value on a tile of its own.
 export function Figure({label, value}) {
@@ -10,7 +10,7 @@ export function Figure({label, value}) {
       <Text kind="small" tone="muted">
         {label}
       </Text>
-      <Text kind={typeof value === 'number' ? 'display' : 'title'}>{value}</Text>
+      <Text kind={typeof value === 'number' ? 'display' : isLongName(value) ? 'strong' : 'title'}>{value}</Text>
     </View>
   );
 }

@@ -16,6 +16,8 @@ function fibers(count, turn) {
 
 const [lightFibers, darkFibers] = [fibers(44, 0), fibers(44, 0.5)];
 const smallestWithFibers = 30;
+// Outlines a dark lens on a dark tile.
+const edge = '#7d8b8c';
 
 // A product's photo or, without one, a lens drawn in its color.
 export const Lens = memo(function LensPicture({size, colorFamily, colorName = '', photo}) {
@@ -33,7 +35,8 @@ export const Lens = memo(function LensPicture({size, colorFamily, colorName = ''
           <Stop offset="0.4" stopColor={glow} />
           <Stop offset="0.62" stopColor={body} />
           <Stop offset="0.84" stopColor={body} />
-          <Stop offset="0.98" stopColor={rim} />
+          <Stop offset="0.97" stopColor={rim} />
+          <Stop offset="1" stopColor={edge} />
         </RadialGradient>
       </Defs>
       <Circle cx="50" cy="50" r="34" fill="none" stroke={`url(#${id})`} strokeWidth="31" />

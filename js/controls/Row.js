@@ -1,21 +1,26 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {themedStyles} from '../Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touch} from './Touch';
 
+// With large text, whatever is `trailing` drops below the title, so that neither is squeezed.
 export function Row({leading, title, detail, detailTone = 'muted', trailing, onPress, ...touch}) {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text kind="strong">{title}</Text>
-        {detail && (
-          <Text kind="small" tone={detailTone}>
-            {detail}
-          </Text>
-        )}
+      <View style={styles.rest}>
+        <View style={styles.texts}>
+          <Text kind="strong">{title}</Text>
+          {detail && (
+            <Text kind="small" tone={detailTone}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {trailing ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" tone="muted" />)}
     </>
   );
   return onPress ? (
@@ -27,7 +32,8 @@ export function Row({leading, title, detail, detailTone = 'muted', trailing, onP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({textScale}) => ({
   row: {minHeight: 56, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12},
-  texts: {flex: 1},
-});
+  rest: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 84 * textScale},
+}));

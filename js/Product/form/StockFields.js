@@ -16,7 +16,7 @@ export function StockFields({fieldOf}) {
         <CountField {...countOf('lensesPerBox')} />
       </Columns>
       <ExpiryField {...fieldOf('boxExpiry')} />
-      <Columns gap={12}>
+      <Columns gap={12} least={140}>
         <CountField hint={words.looseHint} {...countOf('looseLenses')} />
         <CountField hint={words.thresholdHint} {...countOf('lowStockThreshold')} />
       </Columns>
