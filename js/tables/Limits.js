@@ -12,7 +12,8 @@ export const limits = {
   year: {min: 2000, max: 2099},
   // Android cannot read back a stored value of more than about 2 MB.
   collectionBytes: 1_900_000,
-  backupBytes: 100_000_000,
+  // Room for twice a 300-photo shelf, and small enough for a phone to hold as one string.
+  backupBytes: 64_000_000,
   // Android documents 50 scheduled notifications, iOS 64.
   reminders: 50,
 };
