@@ -1,0 +1,3 @@
+import {record} from './Records';
+
+export const haptics = {play: (kind) => record('haptics', kind)};

@@ -1,0 +1,1 @@
+export const wait = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
