@@ -11,10 +11,15 @@ import {tidyName} from './Names';
 
 const blank = {value: null};
 
-const numberIn = (text, pattern) => {
-  const plain = tidy(text).replace(/\s/g, '').replace(/[,٫]/, '.');
-  return pattern.test(plain) ? parseFloat(plain) : NaN;
-};
+// East Asian keyboards put ー on the minus key, and 。 and 、 on the point and comma keys.
+// A space between digits stays, so that "1 2" is not taken for 12.
+const plainNumber = (text) =>
+  tidy(text)
+    .replace(/(\d \d)| /g, '$1')
+    .replace(/^ー/, '-')
+    .replace(/[,٫。、]/, '.');
+
+const numberIn = (text, pattern) => (pattern.test(plainNumber(text)) ? parseFloat(plainNumber(text)) : NaN);
 
 const within = (value, limit, error) => (value >= limit.min && value <= limit.max ? {value} : {error, limit});
 
@@ -29,14 +34,15 @@ const wholeNumber = (limit) => (text) => within(numberIn(text, /^\d+(\.0{0,2})?$
 const millimeters = (limit) => optional((text) => within(numberIn(text, /^\d+(\.\d*)?(mm)?$/i), limit, 'millimeters'));
 
 export const readPower = optional((text) => {
-  if (/^(plano|pl|[±+-]?0([.,]0*)?)$/i.test(tidy(text))) {
+  const plain = plainNumber(text);
+  if (/^(plano|pl|[±+-]?(0+\.?0*|\.0+)(d|度)?)$/i.test(plain)) {
     return {value: 0};
   }
   const typed = numberIn(text, /^[+-]?(\d+\.?\d*|\.\d+)(d|度)?$/i);
-  // Prescriptions are often written without the point: -250 is -2.50.
-  const power = Math.abs(typed) > limits.power.max ? typed / 100 : typed;
+  // Prescriptions are often written without the point: -250 is -2.50, and -25 is -0.25.
+  const power = /^[+-]?(\d{3,}|25|50|75)(d|度)?$/i.test(plain) ? typed / 100 : typed;
   const read = within(power % limits.power.step === 0 ? power : NaN, limits.power, 'power');
-  return read.value && !/^[+-]/.test(tidy(text)) ? {error: 'powerSign'} : read;
+  return read.value && !/^[+-]/.test(plain) ? {error: 'powerSign'} : read;
 });
 
 const readExpiry = optional((text) => {

@@ -1,4 +1,9 @@
-export const tidyName = (text) => text.replace(/[\s\u200b]+/g, ' ').trim();
+// Pasted text can carry invisible direction marks, which would make a blank name or a twin brand.
+export const tidyName = (text) =>
+  text
+    .replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\u200b]+/g, ' ')
+    .trim();
 
 // Names that differ only in case, spacing or character width are the same name.
 export const nameKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
