@@ -5,7 +5,7 @@ import {returnStock, takeStock} from './Stock';
 // A move is everything one action does to one product. It is applied, and undone, as a whole:
 //   took       the draw from stock       pair       the pair it opens
 //   entry      the wear it logs          discarded  the ids of the pairs it throws away
-//   shortened  {id, from, to}, a discard date that it brings forward
+//   shortened  {id, from, to}, the date fields of a pair that it brings forward
 
 function changeStock(products, {productId, took}, change, now) {
   return took?.lenses
@@ -22,7 +22,7 @@ export function makeMove({products, pairs, wear}, move, {today, now}) {
         if (discarded.includes(each.id)) {
           return {...each, status: 'discarded', discardedAt: today};
         }
-        return each.id === shortened?.id ? withStatus({...each, discardBy: shortened.to}, today) : each;
+        return each.id === shortened?.id ? withStatus({...each, ...shortened.to}, today) : each;
       })
       .concat(pair ?? []);
   }
@@ -44,8 +44,11 @@ export function undoMove({products, pairs, wear}, move, {today, now}) {
       if (discarded.includes(each.id)) {
         return withStatus({...each, discardedAt: null}, today);
       }
-      const wasShortened = each.id === shortened?.id && isOpen(each) && each.discardBy === shortened.to;
-      return wasShortened ? withStatus({...each, discardBy: shortened.from}, today) : each;
+      const wasShortened =
+        each.id === shortened?.id &&
+        isOpen(each) &&
+        Object.entries(shortened.to).every(([key, day]) => each[key] === day);
+      return wasShortened ? withStatus({...each, ...shortened.from}, today) : each;
     });
   }
   if (pair || entry) {

@@ -1,5 +1,5 @@
 import {discardDate, isDaily, isPastDate, openPairsOf, usablePair, withStatus} from './Countdown';
-import {daysBetween} from './Days';
+import {daysBetween, earlierDay} from './Days';
 import {removeById} from './Lists';
 import {makeMove, onOpenPair, onProduct} from './Moves';
 import {
@@ -83,8 +83,11 @@ export const replaceLens = onOpenPair((data, {pair, product, confirmed}, context
   if (warnings.length > 0 && !confirmed) {
     return {warnings};
   }
-  const shortened = isBoxExpired(product, pair.discardBy)
-    ? {id: pair.id, from: pair.discardBy, to: product.boxExpiry}
-    : null;
+  const dates = ['discardBy', 'ownExpiry'].filter(
+    (key) => pair[key] !== undefined && earlierDay(pair[key], product.boxExpiry) !== pair[key],
+  );
+  const datesAs = (dayOf) => Object.fromEntries(dates.map((key) => [key, dayOf(key)]));
+  const shortened =
+    dates.length > 0 ? {id: pair.id, from: datesAs((key) => pair[key]), to: datesAs(() => product.boxExpiry)} : null;
   return makeMove(data, {productId: product.id, took: singleLensDraw(product), shortened}, context);
 });

@@ -3,7 +3,7 @@ import {earlierDay} from './Days';
 import {findById, removeById, replaceById} from './Lists';
 import {onProduct} from './Moves';
 import {nameKey, searchKey} from './Names';
-import {withEarliestExpiry} from './Restock';
+import {stillAsking, withEarliestExpiry} from './Restock';
 import {boxesHeld, canTakePair} from './Stock';
 
 export const isUsedUp = (product, openPairs) => !canTakePair(product) && openPairs.length === 0;
@@ -26,8 +26,9 @@ function dateAfterEdit(pair, before, after) {
 export const editProduct = onProduct(({products, pairs}, {product: before, fields, lengthen}, {today, now}) => {
   const edited = {...before, ...fields, updatedAt: now};
   const redated = edited.boxExpiry !== before.boxExpiry;
-  const product =
+  const dated =
     redated || boxesHeld(edited) > boxesHeld(before) ? withEarliestExpiry(edited, edited.boxExpiry) : edited;
+  const product = redated ? dated : stillAsking(before, dated);
   const changes = {products: replaceById(products, {...product, putAway: product.putAway && !canTakePair(product)})};
   if (!redated && lifeDays(product) === lifeDays(before)) {
     return {changes, product};

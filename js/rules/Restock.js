@@ -28,6 +28,12 @@ export function withEarliestExpiry(product, boxExpiry, batches = product.mixedEx
 // The app cannot know which box was used up, so it asks.
 export const needsNextExpiry = (product) => boxesHeld(product) > 0 && boxesHeld(product) < product.mixedExpiry?.boxes;
 
+// More boxes do not answer that question, so it stays open.
+export const stillAsking = (before, after) =>
+  needsNextExpiry(before) && after.mixedExpiry
+    ? {...after, mixedExpiry: {...after.mixedExpiry, boxes: boxesHeld(after) + 1}}
+    : after;
+
 // Open pairs came from the old boxes, so they keep that date as their own.
 function redate({products, pairs}, before, after, now) {
   const changes = {products: replaceById(products, {...after, updatedAt: now})};
@@ -48,7 +54,8 @@ export const restock = onProduct((data, {product, boxes, boxExpiry, scanId}, {no
     [...groupBy(all, ({day}) => day)].map(([day, same]) => ({day, boxes: sumOf(same, (batch) => batch.boxes)})),
     ({day}) => rankOf(day),
   );
-  const restocked = withEarliestExpiry({...product, sealedBoxes, putAway: false}, batches[0].day, batches);
+  const dated = withEarliestExpiry({...product, sealedBoxes, putAway: false}, batches[0].day, batches);
+  const restocked = dated.boxExpiry === boxExpiry ? dated : stillAsking(product, dated);
   return {changes: {...redate(data, product, restocked, now), ...(scanId && {scans: removeById(data.scans, scanId)})}};
 });
 

@@ -6,11 +6,13 @@ import {wording} from '../Wording';
 
 const {done} = wording;
 
-export function createPairActions({store, services: {haptics}, prompts, reminders, actionOf}) {
-  const undo = actionOf('undo', undoMove, () => haptics.play('undo'));
+export function createPairActions({store, services: {haptics}, prompts, reminders, needing, actionOf}) {
+  const pairAction = (name, rule, onDone) => actionOf(name, needing(['products', 'pairs'], rule), onDone);
+
+  const undo = pairAction('undo', undoMove, () => haptics.play('undo'));
 
   const undoable = (name, rule, feel, describe) =>
-    actionOf(name, rule, (outcome) => {
+    pairAction(name, rule, (outcome) => {
       const {move, pastDate, shortOfBoxes} = outcome;
       haptics.play(pastDate ? 'warning' : feel);
       prompts.notify(shortOfBoxes ? done.withLastBox(describe(outcome)) : describe(outcome), {
@@ -31,12 +33,14 @@ export function createPairActions({store, services: {haptics}, prompts, reminder
   return {
     openPair: undoable('openPair', openPair, 'success', () => done.opened),
     replacePair: undoable('replacePair', replacePair, 'discard', () => done.replaced),
-    replaceLens: undoable('replaceLens', replaceLens, 'success', ({move}) => done.lensReplaced(move.shortened)),
+    replaceLens: undoable('replaceLens', replaceLens, 'success', ({move}) =>
+      done.lensReplaced(move.shortened?.to.discardBy),
+    ),
     discardPair: undoable('discardPair', discardPair, 'discard', describeDiscard),
     discardExpired: undoable('discardExpired', discardExpired, 'discard', describeDiscard),
     wearPair: undoable('wearPair', wearPair, 'success', describeWear),
     wearToday: undoable('wearToday', wearToday, 'success', describeWear),
     wearOnDay: undoable('wearOnDay', wearOnDay, 'success', describeWear),
-    removeWear: actionOf('removeWear', removeWear, ({restocked}) => prompts.notify(done.wearRemoved(restocked))),
+    removeWear: pairAction('removeWear', removeWear, ({restocked}) => prompts.notify(done.wearRemoved(restocked))),
   };
 }

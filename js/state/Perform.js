@@ -1,7 +1,7 @@
 import {wording} from '../Wording';
 
 // What every action of the wearer's has in common.
-export function createPerform({store, queue, prompts}) {
+export function createPerform({store, collections, queue, prompts}) {
   const underWay = new Set();
 
   // A second tap while the first is still at work has no effect.
@@ -25,6 +25,12 @@ export function createPerform({store, queue, prompts}) {
     return outcome;
   }
 
+  // A collection that could not be read looks empty, so a rule that relies on it must not run.
+  const needing = (names, rule) => (data, input, context) => {
+    const refused = collections.lockOn(names);
+    return refused ? {refused} : rule(data, input, context);
+  };
+
   // Runs a rule, puts its warnings to the wearer, and says why if it is refused.
   async function perform(rule, input) {
     const outcome = await queue.run(rule, input);
@@ -45,5 +51,5 @@ export function createPerform({store, queue, prompts}) {
       return outcome;
     });
 
-  return {once, explain, perform, actionOf};
+  return {once, explain, needing, perform, actionOf};
 }
