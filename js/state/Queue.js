@@ -12,9 +12,9 @@ export function createQueue({store, services, collections, photos, prompts, newI
     if (Object.keys(values).length > 0) {
       store.setState({...values, ready: true});
     }
-    const untold = problems.filter(({name}) => !toldOf.has(name));
+    const untold = problems.filter(({name, problem}) => !toldOf.has(name + problem));
     if (untold.length > 0) {
-      untold.forEach(({name}) => toldOf.add(name));
+      untold.forEach(({name, problem}) => toldOf.add(name + problem));
       prompts.ask(wording.loadNotice(untold));
     }
   }

@@ -154,19 +154,29 @@ export const emptyCollection = (collection) => (collection === 'settings' ? defa
 
 export const emptyCollections = (names) => Object.fromEntries(names.map((each) => [each, emptyCollection(each)]));
 
+// One bad setting goes back to its default and does not cost the others.
+function checkSettings(stored) {
+  const {isSound, defaults} = schemas.settings;
+  const given = Object.keys(defaults).filter((key) => stored?.[key] !== undefined);
+  const sound = given.filter((key) => isSound({...defaults, [key]: stored[key]}));
+  return {
+    value: {...defaults, ...Object.fromEntries(sound.map((key) => [key, stored[key]]))},
+    whole: isObject(stored) && sound.length === given.length,
+  };
+}
+
 // Gives the sound records, with defaults for missing optional fields, and whether nothing was left out.
 export function checkCollection(collection, stored) {
+  if (collection === 'settings') {
+    return checkSettings(stored);
+  }
+  if (!Array.isArray(stored)) {
+    return {value: [], whole: false};
+  }
   const {isSound, defaults} = schemas[collection];
   const optional = Object.keys(defaults);
   const complete = (record) =>
     isObject(record) && optional.some((key) => record[key] === undefined) ? {...defaults, ...record} : record;
-
-  if (collection === 'settings' ? !isSound(complete(stored)) : !Array.isArray(stored)) {
-    return {value: emptyCollection(collection), whole: false};
-  }
-  if (collection === 'settings') {
-    return {value: complete(stored), whole: true};
-  }
   const value = stored.map(complete).filter(isSound);
   return {value, whole: value.length === stored.length};
 }
