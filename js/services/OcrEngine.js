@@ -4,10 +4,11 @@ import pTimeout from 'p-timeout';
 
 export const ocrWaitMs = 20_000;
 
-// Gives no lines if there is no engine, or if it fails or takes too long.
+// Gives no lines if there is no engine, or if it fails, takes too long or answers with something else.
 export async function recognizeLines(engine, imageUri) {
   try {
-    return engine ? await pTimeout(engine.recognize(imageUri), {milliseconds: ocrWaitMs}) : [];
+    const lines = engine ? await pTimeout(engine.recognize(imageUri), {milliseconds: ocrWaitMs}) : [];
+    return lines.filter((line) => typeof line === 'string');
   } catch {
     return [];
   }

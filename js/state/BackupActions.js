@@ -10,7 +10,7 @@ function replaceAll(current, data, context) {
 }
 
 // Both actions report their share done to `onProgress`, and resolve with `error`, a message, if they fail.
-export function createBackupActions({store, services, collections, prompts, photos, queue, reminders, once}) {
+export function createBackupActions({services, collections, prompts, photos, queue, reminders, once}) {
   const {backupErrors, refusals} = wording;
 
   async function exportBackup(onProgress) {
@@ -68,7 +68,7 @@ export function createBackupActions({store, services, collections, prompts, phot
       return {error: refusals[outcome.refused]};
     }
     prompts.notify(wording.done.restored);
-    if (store.getState().pairs.length > 0) {
+    if (backup.data.pairs.length > 0 || backup.data.settings.caseReminderOn) {
       reminders.requestPermissionOnce();
     }
     return outcome;

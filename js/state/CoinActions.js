@@ -6,7 +6,7 @@ import {recognizeLines} from '../services/OcrEngine';
 import {wording} from '../Wording';
 
 // Buying coins, and the two things that they pay for.
-export function createCoinActions({services, collections, prompts, photos, queue, once, explain, actionOf}) {
+export function createCoinActions({services, collections, prompts, photos, queue, once, explain, needing, actionOf}) {
   const coinStore = guardCoinStore(services.coinStore);
 
   // Finishing ends the store's redelivery, so it comes only after the ledger holds the purchase.
@@ -34,10 +34,28 @@ export function createCoinActions({services, collections, prompts, photos, queue
   }
 
   // A review of half the data is not what the wearer would be paying for.
-  const reviewWholeData = (data, input, context) => {
-    const refused = collections.lockOn(['products', 'pairs', 'wear', 'reviews', 'ledger']);
-    return refused ? {refused} : generateReview(data, input, context);
-  };
+  const reviewWholeData = needing(['products', 'pairs', 'wear', 'reviews', 'ledger'], generateReview);
+
+  const mayScan = needing(['ledger', 'scans'], ({ledger}) =>
+    canAfford(ledger, 'smart_parse') ? {} : {refused: 'tooFewCoins'},
+  );
+  const scansUnderWay = new Set();
+
+  async function readAndCharge(imageUri, signal) {
+    const {refused} = await queue.read(mayScan);
+    if (refused) {
+      return explain({refused});
+    }
+    const fields = readBoxText(await recognizeLines(services.ocrEngine, imageUri));
+    if (signal.aborted || Object.keys(fields).length === 0) {
+      return {refused: 'unreadBox'};
+    }
+    const buyUnlessLeft = (...all) => (signal.aborted ? {refused: 'unreadBox'} : buyScan(...all));
+    const outcome = await photos.adding(async ({fromTemporary}) =>
+      queue.run(buyUnlessLeft, {fields, photoUri: await fromTemporary(imageUri)}),
+    );
+    return signal.aborted ? outcome : explain(outcome);
+  }
 
   return {
     getPacks: coinStore.getPacks,
@@ -61,18 +79,12 @@ export function createCoinActions({services, collections, prompts, photos, queue
 
     // Resolves with {scan} once it is paid for. After `signal` aborts, a reading is dropped and free.
     async scanBox(imageUri, signal) {
-      if (!(await queue.read(({ledger}) => canAfford(ledger, 'smart_parse')))) {
-        return explain({refused: 'tooFewCoins'});
+      // A second tap has no effect, but a scan that was left does not hold up the next.
+      if ([...scansUnderWay].some(({aborted}) => !aborted)) {
+        return {refused: 'busy'};
       }
-      const fields = readBoxText(await recognizeLines(services.ocrEngine, imageUri));
-      if (signal.aborted || Object.keys(fields).length === 0) {
-        return {refused: 'unreadBox'};
-      }
-      const buyUnlessLeft = (...all) => (signal.aborted ? {refused: 'unreadBox'} : buyScan(...all));
-      const outcome = await photos.adding(async ({fromTemporary}) =>
-        queue.run(buyUnlessLeft, {fields, photoUri: await fromTemporary(imageUri)}),
-      );
-      return signal.aborted ? outcome : explain(outcome);
+      scansUnderWay.add(signal);
+      return readAndCharge(imageUri, signal).finally(() => scansUnderWay.delete(signal));
     },
   };
 }

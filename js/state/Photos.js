@@ -48,9 +48,14 @@ export function createPhotos({services: {photoFiles, imageEditor}, collections, 
     },
 
     // Records that could not be read may still name photos, so nothing is swept while there are any.
+    // Rejects if a file stays, because "Delete all data" has to say so.
     async sweep(data) {
       if (!collections.lockOn(holders) && (await collections.setAsideKeys(holders)).length === 0) {
-        await removeUnused(await photoFiles.list(), data);
+        const results = await removeUnused(await photoFiles.list(), data);
+        const failure = results.find(({status}) => status === 'rejected');
+        if (failure) {
+          throw failure.reason;
+        }
       }
     },
   };

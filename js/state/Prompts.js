@@ -24,7 +24,12 @@ export function createPrompts(store) {
     async undo(id) {
       const {toast} = store.getState();
       dismissToast(id);
-      return toast?.id === id && toast.undo ? toast.undo() : {refused: 'gone'};
+      const outcome = toast?.id === id && toast.undo ? await toast.undo() : {refused: 'gone'};
+      // The failure's toast says to try again, so it carries the undo on.
+      if (outcome.refused === 'writeFailed') {
+        store.setState(({toast: failure}) => ({toast: {...failure, undo: toast.undo}}));
+      }
+      return outcome;
     },
 
     // Resolves with true for the confirm button, false for the other one, and null if dismissed.

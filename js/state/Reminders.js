@@ -16,6 +16,8 @@ function notificationOf({day, at, lenses, lensCase}) {
 // Keeps the device's scheduled notifications in line with the plan.
 export function createReminders({store, services: {notifier, clock}, collections, queue}) {
   const inTurn = pLimit(1);
+  // Android drops a force-stopped app's alarms and Notifee still lists them, so only those set since launch are trusted.
+  const setSinceLaunch = new Set();
 
   async function align() {
     const notificationsAllowed = await notifier.isAllowed();
@@ -32,8 +34,12 @@ export function createReminders({store, services: {notifier, clock}, collections
     if (stale.length > 0) {
       await notifier.cancel(stale).catch(() => {});
     }
-    for (const reminder of planned.filter((each) => !shallow(each, findById(waiting, each.id)))) {
-      await notifier.schedule(reminder).catch(() => {});
+    const isSet = (reminder) => setSinceLaunch.has(reminder.id) && shallow(reminder, findById(waiting, reminder.id));
+    for (const reminder of planned.filter((each) => !isSet(each))) {
+      await notifier
+        .schedule(reminder)
+        .then(() => setSinceLaunch.add(reminder.id))
+        .catch(() => {});
     }
   }
 
