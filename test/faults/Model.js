@@ -13,11 +13,17 @@ const earliest = (...days) => days.filter(Boolean).sort()[0];
 
 const copyOf = (value) => JSON.parse(JSON.stringify(value));
 
-export const createModel = () => ({
+const tableOf = (records, valueOf) => Object.fromEntries(records.map((record) => [record.id, valueOf(record)]));
+
+export const createModel = ({products, pairs, ledger}) => ({
   // By product: the lenses brought home, less those lost. By pair: the lenses it took, and its last safe day.
-  books: {owned: {}, took: {}, lastDay: {}},
+  books: {
+    owned: tableOf(products, stockOf),
+    took: tableOf(pairs, () => 0),
+    lastDay: tableOf(pairs, (pair) => pair.discardBy),
+  },
   // The coins in each purchase that the store confirmed, by transaction id.
-  paid: new Map(),
+  paid: new Map(ledger.map((line) => [line.storeTransactionId, line.delta])),
   spent: 0,
   undo: null,
   backup: null,

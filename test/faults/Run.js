@@ -1,11 +1,23 @@
 import assert from 'assert';
 import {createStandInCoinStore} from '../../dev/standIns/CoinStore';
 import {launchPhone, never, pass} from '../fakes/Phone';
+import {aPair, aProduct, aPurchase, aWear} from '../fakes/Records';
 import {checkInvariants} from './Invariants';
 import {createModel, noteStep} from './Model';
 import {choicesOf, inputOf, perform} from './Steps';
 
 const ocrEngine = {recognize: async (uri) => (uri === 'box' ? ['Brand A', 'Hazel Glow', 'Monthly'] : [])};
+
+// A little history and few coins, so that reviews, edits to open pairs and an empty purse come up early.
+const start = {
+  products: [aProduct({lensesPerBox: 6}), aProduct({id: 'daily', cycle: 'daily', lensesPerBox: 10})],
+  pairs: [
+    aPair({openedAt: '2027-02-25', discardBy: '2027-03-27'}),
+    aPair({id: 'spent', productId: 'daily', openedAt: '2027-01-10', discardBy: '2027-01-10', status: 'expired'}),
+  ],
+  wear: [aWear({wornOn: '2027-02-25'}), aWear({id: 'january', pairId: 'spent', productId: 'daily'})],
+  ledger: [aPurchase(4)],
+};
 
 async function inject(phone, {failWrites, unreadable, kill, atWrite}) {
   if (failWrites) {
@@ -63,9 +75,9 @@ async function runStep({phone, model, coinStore}, {kind, dice, taps, answer, fau
 
 // Plays the steps on a new phone, checking after each. Gives the number of writes that each one made.
 export async function runSteps(steps) {
-  const model = createModel();
+  const model = createModel(start);
   const coinStore = createStandInCoinStore({delay: 0});
-  const phone = await launchPhone({at: '2027-03-20T08:00', coinStore, ocrEngine});
+  const phone = await launchPhone({at: '2027-03-20T08:00', data: start, coinStore, ocrEngine});
   // A duplicate id may name another pack, and must not change what a credited purchase is worth.
   const isCredited = (id) => phone.disk.data().ledger.some((line) => line.storeTransactionId === id);
   coinStore.state.subscribe(({unfinished}) =>

@@ -48,7 +48,14 @@ const inputs = {
   },
   edit: ({pick, expiry, productId}) => ({
     productId,
-    fields: pick([pick(lives), stockOf(pick), {boxExpiry: expiry()}, {colorName: 'Moss'}, {photoUri: null}]),
+    fields: pick([
+      pick(lives),
+      pick(lives),
+      stockOf(pick),
+      {boxExpiry: expiry()},
+      {colorName: 'Moss'},
+      {photoUri: null},
+    ]),
     newPhoto: pick([undefined, undefined, 'photo']),
   }),
   deleteProduct: ({productId}) => ({id: productId}),
@@ -117,12 +124,24 @@ const performers = {
   relaunch: (phone) => phone.kill(),
 };
 
+export const kinds = Object.keys(inputs);
+
 export const inputOf = (kind, choices) => inputs[kind](choices);
 
 export const perform = (kind, phone, input, coinStore) =>
   performers[kind] ? performers[kind](phone, input, coinStore) : phone.actions[kind](input);
 
-const weights = {add: 8, openPair: 12, wearToday: 8, wearOnDay: 8, undo: 16, moveClock: 10, edit: 8, deleteAllData: 1};
+const weights = {
+  openPair: 10,
+  wearToday: 8,
+  wearOnDay: 8,
+  undo: 14,
+  moveClock: 10,
+  edit: 12,
+  buyPack: 8,
+  deleteProduct: 2,
+  deleteAllData: 1,
+};
 const weighted = (choices) => fc.constantFrom(...choices.flatMap(([choice, weight]) => Array(weight).fill(choice)));
 
 const anyFault = fc.oneof(
@@ -133,7 +152,7 @@ const anyFault = fc.oneof(
 
 export const anyStep = fc.noBias(
   fc.record({
-    kind: weighted(Object.keys(inputs).map((kind) => [kind, weights[kind] ?? (kind === 'deleteProduct' ? 2 : 4)])),
+    kind: weighted(kinds.map((kind) => [kind, weights[kind] ?? 4])),
     dice: fc.noShrink(fc.array(fc.nat(9999), {minLength: 16, maxLength: 16})),
     taps: fc.constantFrom(1, 1, 2),
     answer: fc.constantFrom(true, true, true, false, null),

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {runSteps} from '../Run';
-import {anyStep} from '../Steps';
+import {anyStep, kinds} from '../Steps';
 
 // For a long run: FAULT_ACTIONS=100000 npx jest test/faults
-const actions = Number(process.env.FAULT_ACTIONS ?? 2000);
+const actions = Number(process.env.FAULT_ACTIONS ?? 3000);
 const seed = Number(process.env.FAULT_SEED ?? 1);
 const stepsPerRun = 100;
 const timeLimit = 60_000 + actions * 20;
@@ -22,16 +22,26 @@ test(
   timeLimit,
 );
 
+// What must come first for a step to have anything to write.
+const leadUps = {restore: ['add', 'export', 'edit'], dropScan: ['scanBox'], deleteAllData: ['add'], add: ['scanBox']};
+
 test.each(['before', 'after'])(
-  'a kill just %s each write in turn keeps every invariant',
+  'a kill just %s each write of each action keeps every invariant',
   async (kill) => {
-    const steps = fc.sample(anyStep, {seed, numRuns: 50}).map((step) => ({...step, fault: {}}));
-    const writes = await runSteps(steps);
-    const kills = writes.flatMap((count, index) => Array.from({length: count}, (_, atWrite) => ({index, atWrite})));
-    expect(kills).not.toEqual([]);
-    for (const {index, atWrite} of kills) {
-      await runSteps(steps.with(index, {...steps[index], fault: {kill, atWrite}}).slice(0, index + 5));
+    const killed = new Set();
+    for (const kind of kinds) {
+      for (const {dice} of fc.sample(anyStep, {seed, numRuns: 4})) {
+        const script = [...(leadUps[kind] ?? []), kind, 'undo'];
+        const steps = script.map((each) => ({kind: each, dice, taps: 1, answer: true, fault: {}}));
+        for (const [index, writes] of (await runSteps(steps)).entries()) {
+          for (let atWrite = 0; atWrite < writes; atWrite++) {
+            await runSteps(steps.with(index, {...steps[index], fault: {kill, atWrite}}));
+            killed.add(script[index]);
+          }
+        }
+      }
     }
+    expect([...killed]).toEqual(expect.arrayContaining(['wearToday', 'undo', 'buyPack', 'generateReview', 'restore']));
   },
   timeLimit,
 );
