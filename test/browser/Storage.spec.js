@@ -1,5 +1,5 @@
 import {expect, test} from './support/Fixture';
-import {hazel} from './support/Records';
+import {hazel, pair} from './support/Records';
 
 test('a month and a reload later, every date and count is right', async ({app, page}) => {
   await app.launch();
@@ -46,4 +46,20 @@ test('damaged data is set aside and told of once, and the rest opens', async ({a
     return Promise.all((await storage.getAllKeys()).map(storage.getItem));
   });
   expect(texts).toContain(cutOff);
+});
+
+test('a day that ends during a write still moves the countdown', async ({app, page}) => {
+  await app.launch({products: [hazel], pairs: [pair(hazel, -29)]});
+  await page.evaluate(() => {
+    const {storage, moveDays} = window.limbalDev;
+    const {setMany} = storage;
+    storage.setMany = (entries) => {
+      storage.setMany = setMany;
+      moveDays(1);
+      return setMany(entries);
+    };
+  });
+  await app.tap('Wear Hazel Glow today');
+  await expect(app.toast).toContainText('Hazel Glow logged');
+  await expect(app.card('Hazel Glow')).toContainText('Discard today');
 });

@@ -26,7 +26,7 @@ export async function createFinger(page) {
       await target.hover();
       const wait = await page.evaluate(msUntilTapCounts, doubleTap);
       if (wait > 0) {
-        await page.clock.runFor(wait);
+        await page.clock.fastForward(wait);
       }
       await target.click();
     },
@@ -37,7 +37,7 @@ export async function createFinger(page) {
       await pauseClock();
       await target.click();
       await shown?.waitFor();
-      await page.clock.runFor(150);
+      await page.clock.fastForward(150);
       await page.mouse.down({clickCount: 2});
       await page.mouse.up({clickCount: 2});
       await page.clock.resume();
