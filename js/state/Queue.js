@@ -32,7 +32,8 @@ export function createQueue({store, services, collections, photos, prompts, newI
     if (refused) {
       return {refused};
     }
-    store.setState({...outcome.changes, today: context.today});
+    // The day is read again, because it may have ended during the write.
+    store.setState({...outcome.changes, today: dayOf(services.clock.now())});
     await photos.removeDropped(before, store.getState());
     return outcome;
   }
