@@ -200,7 +200,11 @@ export const wording = {
     checkScan: 'The highlighted fields were read from your box. Check them before you save.',
     discardQuestion: (scanned) => ({
       title: scanned ? 'Discard this scan?' : 'Discard your changes?',
-      lines: [scanned ? 'The details read from the box will be lost.' : 'What you entered has not been saved.'],
+      lines: [
+        scanned
+          ? 'The details read from the box will be lost, and the coin stays spent.'
+          : 'What you entered has not been saved.',
+      ],
       confirm: 'Discard',
       decline: 'Keep editing',
       danger: true,
@@ -236,7 +240,10 @@ export const wording = {
     expiredWarning: 'This pair has expired. Wearing it can harm your eyes.',
     spentDailies: counted('expired daily pair'),
     startHint: 'Open a pair to start its countdown.',
-    usedUpHint: 'Restock to open another pair.',
+    stepHints: {
+      restock: 'Restock to open another pair.',
+      openedEarlier: 'Wearing a pair already? Add it to start its countdown.',
+    },
     openNew: 'Open new pair',
     openNext: 'Next pair from open box',
     openedEarlier: 'Add a pair opened earlier',
@@ -295,6 +302,7 @@ export const wording = {
     tapHint: 'Tap a day to log it, and again to remove it.',
     dailyHint: 'Each day you add takes a pair from stock. Removing the day puts the pair back.',
     pairHint: 'A day needs a pair that was open then.',
+    pickDay: 'Tap a day to see or change what you wore.',
     pickHint: 'Tap the lenses you wore.',
     noLenses: 'No pair was open on this day.',
     dayWith: (date, worn) => (worn.length > 0 ? `${date}: ${worn.map(({colorName}) => colorName).join(', ')}` : date),
@@ -346,9 +354,14 @@ export const wording = {
     generateFor: (cost, month) => `Generate review (${coins(cost)}) for ${month}`,
     refresh: 'Refresh review for free',
     mostWorn: 'Most worn',
+    topDays: ({brand, days: count}) => dotted(brand, days(count)),
     mostWornIs: (colorName) => `Most worn: ${colorName}`,
     daysOfMonth: (count, length) => `You wore lenses on ${count} of ${length} days`,
-    against(change, month) {
+    against({daysWorn, daysWornBefore}, month) {
+      if (daysWornBefore === 0) {
+        return `No wear was logged in ${month}`;
+      }
+      const change = daysWorn - daysWornBefore;
       const gap = counted(change > 0 ? 'more day' : 'fewer day')(Math.abs(change));
       return change === 0 ? `The same as in ${month}` : `${gap} than in ${month}`;
     },
@@ -439,6 +452,7 @@ export const wording = {
     saved: 'Changes saved',
     deleted: 'Product deleted',
     opened: 'New pair opened',
+    pairAdded: 'Pair added',
     replaced: 'Pair replaced',
     withLastBox: (text) => `${text}. Only one box was left, and a pair takes two.`,
     lensReplaced: (shortened) =>

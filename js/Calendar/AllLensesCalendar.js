@@ -18,7 +18,7 @@ import {MonthTile} from './MonthTile';
 
 const words = wording.calendar;
 
-function ChoiceRow({row: {product, day, worn}}) {
+function ChoiceRow({row: {product, day, worn, expired}}) {
   const {wearOnDay, removeWear} = useActions();
   const look = useLensLook(product);
   return (
@@ -27,6 +27,8 @@ function ChoiceRow({row: {product, day, worn}}) {
       aria-checked={worn}
       leading={<Lens size={36} {...look} />}
       title={<LensName {...product} />}
+      detail={expired && wording.badges.expired}
+      detailTone="danger"
       trailing={<Icon name={worn ? 'check-circle' : 'circle-outline'} size={26} tone={worn ? 'primary' : 'outline'} />}
       onPress={() => (worn ? removeWear : wearOnDay)({productId: product.id, day})}
     />
@@ -42,6 +44,9 @@ export function AllLensesCalendar({onBack}) {
   const [picked, setPicked] = useState({day: today, first: wornOn(today)});
 
   const sections = useMemo(() => {
+    if (!picked) {
+      return [{key: 'hint', head: <Text tone="muted">{words.pickDay}</Text>, rows: []}];
+    }
     const rows = choicesOn({products, pairs}, {...picked, worn: worn.get(picked.day) ?? []}, today);
     const head = (
       <>
@@ -67,7 +72,9 @@ export function AllLensesCalendar({onBack}) {
     />
   );
   const month = (
-    <MonthTile worn={worn}>{(weeks) => <DayGrid weeks={weeks} formats={formats} renderDay={renderDay} />}</MonthTile>
+    <MonthTile worn={worn} onTurn={() => setPicked(null)}>
+      {(weeks) => <DayGrid weeks={weeks} formats={formats} renderDay={renderDay} />}
+    </MonthTile>
   );
   return (
     <Screen title={words.title} onBack={onBack}>

@@ -11,13 +11,16 @@ import {wording} from '../Wording';
 const words = wording.calendar;
 
 // Pages through the months. `worn` has the days with wear as its keys, and `children` draws a month's weeks.
-export function MonthTile({worn, children}) {
+export function MonthTile({worn, onTurn, children}) {
   const {today, formats} = useDates();
   const [month, setMonth] = useState(monthOf(today));
   const weeks = weeksOf(month, formats.region.firstWeekday);
   // Wear logged while the clock was ahead must stay within reach, so that it can be removed.
   const hasLater = month < monthOf(today) || [...worn.keys()].some((day) => monthOf(day) > month);
-  const turn = (by) => () => setMonth((shown) => addMonths(shown, by));
+  const turn = (by) => () => {
+    setMonth((shown) => addMonths(shown, by));
+    onTurn?.();
+  };
   return (
     <Tile>
       <View style={styles.bar}>

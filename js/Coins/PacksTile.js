@@ -18,7 +18,7 @@ export function PacksTile() {
   // Undefined while loading, and null if the store did not answer.
   const [packs, setPacks] = useState();
   const [buying, setBuying] = useState(null);
-  const [status, setStatus] = useState(null);
+  const [answer, setAnswer] = useState(null);
 
   const load = useCallback(() => {
     setPacks(undefined);
@@ -27,12 +27,12 @@ export function PacksTile() {
   useEffect(load, [load]);
 
   // A purchase confirmed late makes the message about it untrue.
-  useEffect(() => setStatus(null), [ledger]);
+  useEffect(() => setAnswer(null), [ledger]);
 
   async function buy(packId) {
-    setStatus(null);
+    setAnswer(null);
     setBuying(packId);
-    setStatus((await buyPack(packId)).status);
+    setAnswer({packId, ...(await buyPack(packId))});
     setBuying(null);
   }
 
@@ -48,29 +48,30 @@ export function PacksTile() {
       {packs?.length > 0 && (
         <View style={styles.packs}>
           {packs.map((pack) => (
-            <Row
-              key={pack.id}
-              leading={<Icon name="circle-multiple" tone="soonRing" />}
-              title={pack.title}
-              trailing={
-                <Button
-                  title={pack.price}
-                  label={words.buy(pack)}
-                  busy={buying === pack.id}
-                  disabled={buying !== null && buying !== pack.id}
-                  onPress={() => buy(pack.id)}
-                  style={styles.price}
-                />
-              }
-            />
+            <View key={pack.id}>
+              <Row
+                leading={<Icon name="circle-multiple" tone="soonRing" />}
+                title={pack.title}
+                trailing={
+                  <Button
+                    title={pack.price}
+                    label={words.buy(pack)}
+                    busy={buying === pack.id}
+                    disabled={buying !== null && buying !== pack.id}
+                    onPress={() => buy(pack.id)}
+                    style={styles.price}
+                  />
+                }
+              />
+              {answer?.packId === pack.id && words.outcomes[answer.status] && (
+                <Notice kind={answer.status === 'pending' ? 'info' : 'danger'} text={words.outcomes[answer.status]} />
+              )}
+            </View>
           ))}
         </View>
-      )}
-      {words.outcomes[status] && (
-        <Notice kind={status === 'pending' ? 'info' : 'danger'} text={words.outcomes[status]} />
       )}
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({loading: {height: 176}, packs: {marginVertical: -8}, price: {minWidth: 104}});
+const styles = StyleSheet.create({loading: {height: 176}, packs: {marginTop: -8}, price: {minWidth: 104}});

@@ -2,6 +2,7 @@ import {isDaily, isPastDate, openPairsOf} from '../rules/Countdown';
 import {useDates} from '../state/Hooks';
 import {NoPairTile} from './NoPairTile';
 import {PairTile} from './PairTile';
+import {leadingStep} from './StockButton';
 
 // Every pair not yet discarded. Usable ones come first, and a daily's expired pairs share one tile.
 export function OpenPairs({product, pairs, wear}) {
@@ -9,7 +10,7 @@ export function OpenPairs({product, pairs, wear}) {
   const open = openPairsOf(pairs, product.id);
   const wornPairs = new Set(wear.filter((entry) => entry.wornOn === today).map((entry) => entry.pairId));
   if (open.length === 0) {
-    return <NoPairTile product={product} wornToday={wornPairs.size > 0} />;
+    return <NoPairTile product={product} step={leadingStep(product, pairs)} wornToday={wornPairs.size > 0} />;
   }
 
   const alone = (pair) => ({pair, count: 1});

@@ -1,20 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../controls/Badge';
-import {Button} from '../controls/Button';
 import {Columns} from '../controls/Columns';
 import {Heading} from '../controls/Heading';
 import {Notice} from '../controls/Notice';
 import {isLongName, Text} from '../controls/Text';
 import {Tile} from '../controls/Tile';
 import {Wrap} from '../controls/Wrap';
-import {isOpen, lifeOf} from '../rules/Countdown';
+import {isDaily, lifeOf} from '../rules/Countdown';
 import {forecastOf} from '../rules/Forecast';
-import {boxStanding, canTakePair, hasOpenBox, isLowStock, lensesHeld} from '../rules/Stock';
+import {boxStanding, hasOpenBox, isLowStock, lensesHeld} from '../rules/Stock';
 import {useDates} from '../state/Hooks';
 import {wording} from '../Wording';
-import {OpenButton} from './OpenButton';
+import {leadingStep, StockButton} from './StockButton';
 
 const {detail: words, dotted} = wording;
 
@@ -31,13 +29,14 @@ function factsOf(product, box, formats) {
 }
 
 export const StockTile = memo(function Stock({product, pairs}) {
-  const navigation = useNavigation();
   const {today, formats} = useDates();
   const {pairsLeft, runsOutOn, expiringUnused} = forecastOf(product, pairs, today);
   const box = boxStanding(product, today);
-  const openSheet = (name) => () => navigation.navigate(name, {productId: product.id});
-  // With no pair open, the tile above has the button that opens the next one.
-  const offeredAbove = canTakePair(product) && !pairs.some(isOpen);
+  const offeredAbove = leadingStep(product, pairs);
+  const button = (step, kind) =>
+    step !== offeredAbove && (
+      <StockButton productId={product.id} step={step} kind={kind} style={kind === 'plain' && styles.link} />
+    );
 
   return (
     <Tile>
@@ -57,12 +56,12 @@ export const StockTile = memo(function Stock({product, pairs}) {
         ))}
       </View>
       {expiringUnused > 0 && <Notice kind="warning" text={words.expiringUnused(expiringUnused)} />}
-      {hasOpenBox(product) && !offeredAbove && <OpenButton fromOpenBox kind="outlined" product={product} />}
+      {hasOpenBox(product) && button('openNext', isDaily(product) ? 'plain' : 'outlined')}
       <Columns>
-        {(hasOpenBox(product) || !offeredAbove) && <OpenButton kind="outlined" product={product} />}
-        <Button kind="outlined" title={words.restock} onPress={openSheet('Restock')} />
+        {button('openNew', 'outlined')}
+        {button('restock', 'outlined')}
       </Columns>
-      <Button kind="plain" title={words.openedEarlier} onPress={openSheet('EarlierPair')} style={styles.link} />
+      {button('openedEarlier', 'plain')}
     </Tile>
   );
 });

@@ -58,13 +58,13 @@ export function ReviewScreen({navigation, route}) {
             {top.colorName}
           </Text>
           <Text kind="small" tone="muted" centered>
-            {words.daysOfMonth(review.daysWorn, monthLength(month))}
+            {words.topDays(top)}
           </Text>
         </View>
-        <Badge
-          kind="tinted"
-          title={words.against(review.daysWorn - review.daysWornBefore, formats.monthName(addMonths(month, -1)))}
-        />
+        <Text kind="strong" centered>
+          {words.daysOfMonth(review.daysWorn, monthLength(month))}
+        </Text>
+        <Badge kind="tinted" title={words.against(review, formats.monthName(addMonths(month, -1)))} />
       </Tile>
       <Columns gap={12}>
         <Figure label={words.topBrand} value={review.topBrand} />
@@ -82,4 +82,4 @@ export function ReviewScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({top: {alignItems: 'center', paddingTop: 24}, texts: {alignSelf: 'stretch'}});
+const styles = StyleSheet.create({top: {alignItems: 'center', paddingTop: 24, gap: 8}, texts: {alignSelf: 'stretch'}});

@@ -1,8 +1,14 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {findById} from '../rules/Lists';
 import {useAppState, useServices, useStoreApi} from '../state/Hooks';
 import {useTheme} from '../Theme';
@@ -12,7 +18,18 @@ import {TabBar} from './TabBar';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
+const fill = {flex: 1};
 
+// In a browser, the Tab key could otherwise reach a screen that is behind another.
+function Scene({children}) {
+  return (
+    <View inert={!useIsFocused()} style={fill}>
+      {children}
+    </View>
+  );
+}
+
+const renderScene = ({children}) => <Scene>{children}</Scene>;
 const renderTabBar = (props) => <TabBar {...props} />;
 const noDocumentTitle = {enabled: false};
 
@@ -35,7 +52,7 @@ function Tabs({navigation}) {
   );
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator screenLayout={renderScene} tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {screensOf(Tab, tabs)}
     </Tab.Navigator>
   );
@@ -64,7 +81,7 @@ export function Navigation() {
   return (
     ready && (
       <NavigationContainer ref={container} theme={theme} documentTitle={noDocumentTitle}>
-        <Stack.Navigator screenOptions={{headerShown: false, cardStyle: {flex: 1}, ...still}}>
+        <Stack.Navigator screenLayout={renderScene} screenOptions={{headerShown: false, cardStyle: fill, ...still}}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {screensOf(Stack, pages)}
           <Stack.Group screenOptions={{presentation: 'transparentModal'}}>{screensOf(Stack, sheets)}</Stack.Group>

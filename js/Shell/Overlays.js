@@ -20,12 +20,16 @@ export function Overlays({container}) {
     useCallback((listener) => container.addListener('state', listener), [container]),
     () => (container.isReady() ? container.getCurrentRoute().name : 'Shelf'),
   );
-  const {toastOnTop, toastLift = 0} = routes[routeName]?.options ?? {};
+  const {toastOnTop, toastLift = 0, toastInset = 0} = routes[routeName]?.options ?? {};
 
   return (
     <>
       {toast && (
-        <View style={[styles.toast, toastOnTop ? {top: top + belowTitleBar} : {bottom: bottom + toastLift}]}>
+        <View
+          style={[
+            styles.toast,
+            toastOnTop ? {top: top + belowTitleBar} : {bottom: bottom + toastLift, right: toastInset},
+          ]}>
           <Toast toast={toast} held={held} onUndo={undo} onDismiss={dismissToast} />
         </View>
       )}

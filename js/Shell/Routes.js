@@ -1,8 +1,8 @@
 import {ShelfScreen} from '../Shelf/ShelfScreen';
 import {wording} from '../Wording';
 
-// Every screen but the Shelf loads on first use, which keeps joi and Reanimated out of the launch.
-// `toastLift` raises the toast clear of a screen's bottom controls, and `toastOnTop` moves it to the top.
+// Every screen but the Shelf loads on first use, to keep the launch short.
+// `toastLift` and `toastInset` keep the toast clear of a screen's bottom controls, and `toastOnTop` moves it to the top.
 
 const oneEach = ({params}) => params?.productId;
 const toastOnTop = {toastOnTop: true};
@@ -10,7 +10,10 @@ const toastOnTop = {toastOnTop: true};
 const photoOptions = {...toastOnTop, gestureEnabled: false};
 
 export const tabs = {
-  Shelf: {component: ShelfScreen, options: {title: wording.shelf.title, icon: 'view-grid', toastLift: 144}},
+  Shelf: {
+    component: ShelfScreen,
+    options: {title: wording.shelf.title, icon: 'view-grid', toastLift: 76, toastInset: 72},
+  },
   Summary: {
     getComponent: () => require('../Summary/SummaryScreen').SummaryScreen,
     options: {title: wording.summary.title, icon: 'clipboard-list', toastLift: 72},

@@ -16,18 +16,19 @@ export function Dialog({question: {title, lines, confirm, decline, danger}, onAn
       aria-label={title}
       onRequestClose={() => onAnswer(null)}>
       <View style={styles.scrim}>
-        <View style={styles.dialog}>
-          <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.texts}>
+        {/* The buttons scroll with the text, so that large text cannot hide a sentence above them. */}
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <View style={styles.texts}>
             <Heading kind="title">{title}</Heading>
             {lines.map((line) => (
               <Text key={line}>{line}</Text>
             ))}
-          </ScrollView>
+          </View>
           <Columns least={118}>
             {decline && <Button kind="outlined" title={decline} onPress={() => onAnswer(false)} />}
             <Button kind={danger ? 'danger' : 'filled'} title={confirm} onPress={() => onAnswer(true)} />
           </Columns>
-        </View>
+        </ScrollView>
       </View>
     </Modal>
   );
@@ -39,11 +40,10 @@ const useStyles = themedStyles(({colors}) => ({
     width: '100%',
     maxWidth: 420,
     maxHeight: '85%',
-    padding: 20,
-    gap: 20,
+    flexGrow: 0,
     borderRadius: 24,
     backgroundColor: colors.surface,
   },
-  scroll: {flexGrow: 0, outlineWidth: 0},
+  content: {padding: 20, gap: 20},
   texts: {gap: 10},
 }));

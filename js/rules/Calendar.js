@@ -1,6 +1,6 @@
-import {isDaily} from './Countdown';
+import {isDaily, isPastDate} from './Countdown';
 import {groupBy, sortBy} from './Lists';
-import {canLogOn} from './Wear';
+import {pairWornOn} from './Wear';
 
 // The products worn on each day, each once.
 export function productsByDay(products, wear) {
@@ -18,16 +18,22 @@ export function productsByDay(products, wear) {
   return days;
 }
 
-// The products that can be ticked for a day: those in `first`, then those with a pair open, then dailies.
+// The products that can be ticked for a day: those in `first`, those with a good pair, dailies, then expired pairs.
 export function choicesOn({products, pairs}, {day, first, worn}, today) {
   const pairsOf = groupBy(pairs, (pair) => pair.productId);
   const among = (list, {id}) => list.some((product) => product.id === id);
-  const offered = (product) =>
-    !(product.putAway && isDaily(product)) && canLogOn(pairsOf.get(product.id) ?? [], product, day, today);
+  const choices = products.flatMap((product) => {
+    const pair = pairWornOn(pairsOf.get(product.id) ?? [], product, day, today);
+    const loggable = day <= today && (pair !== undefined || (isDaily(product) && !product.putAway));
+    const expired = pair !== undefined && isPastDate(pair, day);
+    const choice = {key: product.id, product, day, worn: among(worn, product), expired};
+    return loggable || choice.worn || among(first, product) ? [choice] : [];
+  });
   return sortBy(
-    products.filter((product) => among(first, product) || among(worn, product) || offered(product)),
-    (product) => !among(first, product),
-    isDaily,
-    (product) => product.colorName.toLowerCase(),
-  ).map((product) => ({key: product.id, product, day, worn: among(worn, product)}));
+    choices,
+    ({product}) => !among(first, product),
+    ({expired}) => expired,
+    ({product}) => isDaily(product),
+    ({product}) => product.colorName.toLowerCase(),
+  );
 }

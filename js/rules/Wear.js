@@ -28,7 +28,7 @@ function logOnFreshDaily(data, {product, day, confirmed}, context) {
 }
 
 // Today counts for any open pair, since a flight west can put today before the opening day.
-function pairWornOn(pairs, product, day, today) {
+export function pairWornOn(pairs, product, day, today) {
   const couldBeWorn = (pair) => {
     if (isDaily(product)) {
       return day === today ? isOpen(pair) && !isPastDate(pair, day) : pair.openedAt === day;

@@ -31,7 +31,9 @@ export function createPairActions({store, services: {haptics}, prompts, reminder
   const describeDiscard = ({move}) => done.discarded(move.discarded.length);
 
   return {
-    openPair: undoable('openPair', openPair, 'success', () => done.opened),
+    openPair: undoable('openPair', openPair, 'success', ({move}) =>
+      move.pair.openedAt < store.getState().today ? done.pairAdded : done.opened,
+    ),
     replacePair: undoable('replacePair', replacePair, 'discard', () => done.replaced),
     replaceLens: undoable('replaceLens', replaceLens, 'success', ({move}) =>
       done.lensReplaced(move.shortened?.to.discardBy),

@@ -7,7 +7,7 @@ export const familyTints = {
   green: {body: [142, 34, 43], glow: [62, 42, 56]},
   violet: {body: [268, 35, 55], glow: [305, 42, 76]},
   black: {body: [220, 10, 17], glow: [26, 16, 34]},
-  other: {body: [346, 46, 60], glow: [24, 76, 76]},
+  other: {body: [350, 17, 62], glow: [28, 52, 80]},
 };
 
 export const colorFamilies = Object.keys(familyTints);
