@@ -2,15 +2,7 @@ import {expect, test} from './support/Fixture';
 import {boxPicture, storedPhotos} from './support/Pictures';
 import {coins, wornInMay} from './support/Records';
 
-test('Delete all data clears lenses, photos, reminders and set-aside data, and keeps the coins', async ({
-  app,
-  page,
-}) => {
-  const everythingStored = () =>
-    page.evaluate(async () => {
-      const {storage} = window.limbalDev;
-      return (await Promise.all((await storage.getAllKeys()).map(storage.getItem))).join();
-    });
+test('Delete all data clears photos, reminders and set-aside data too, and keeps the coins', async ({app, page}) => {
   await app.launch({...wornInMay(), reviews: '{"garbled', ledger: coins(4)}, {setNotificationPermission: 'allowed'});
   await app.answer('OK');
   await app.tap(app.card('Fog'), 'Edit');
@@ -23,14 +15,14 @@ test('Delete all data clears lenses, photos, reminders and set-aside data, and k
   await app.tap('Delete all data');
   await expect(app.dialog()).toContainText(/coins.*kept/);
   await app.answer('Cancel');
-  expect(await everythingStored()).toContain('garbled');
+  expect(await app.everythingStored()).toContain('garbled');
   expect(await storedPhotos(page)).toHaveLength(1);
   expect(await app.dev('reminders')).not.toEqual([]);
 
   await app.tap('Delete all data');
   await app.answer('Delete everything');
   await expect(app.toast).toContainText('All data deleted');
-  expect(await everythingStored()).not.toMatch(/garbled|colorName|productId/);
+  expect(await app.everythingStored()).not.toMatch(/garbled|colorName|productId/);
   expect(await storedPhotos(page)).toEqual([]);
   await expect.poll(() => app.dev('reminders')).toEqual([]);
   await app.tap('Back');

@@ -32,7 +32,7 @@ test('a failed write says so, changes nothing and can be tried again', async ({a
   await expect(app.heading('Honey')).toBeVisible();
 });
 
-test('damaged data is set aside and told of once, and the rest opens', async ({app, page}) => {
+test('damaged data is set aside and told of once, and the rest opens', async ({app}) => {
   const cutOff = '{"version":1,"data":[{"id":"cut';
   await app.launch({products: [hazel, {id: 'broken'}], wear: cutOff});
   await expect(app.dialog("Some data couldn't be read")).toContainText('products, wear log');
@@ -41,11 +41,7 @@ test('damaged data is set aside and told of once, and the rest opens', async ({a
   await app.relaunch();
   await app.tap(app.card('Hazel Glow'));
   await expect(app.dialog()).toBeHidden();
-  const texts = await page.evaluate(async () => {
-    const {storage} = window.limbalDev;
-    return Promise.all((await storage.getAllKeys()).map(storage.getItem));
-  });
-  expect(texts).toContain(cutOff);
+  expect(await app.everythingStored()).toContain(cutOff);
 });
 
 test('a day that ends during a write still moves the countdown', async ({app, page}) => {

@@ -87,6 +87,11 @@ export async function createApp(page) {
 
     stored: (name) =>
       page.evaluate(async (key) => JSON.parse(await window.limbalDev.storage.getItem(key))?.data ?? [], name),
+    everythingStored: () =>
+      page.evaluate(async () => {
+        const {storage} = window.limbalDev;
+        return (await Promise.all((await storage.getAllKeys()).map(storage.getItem))).join('\n');
+      }),
     expectShelf: (names) => expect.poll(() => button(/, \d+ sealed box/).evaluateAll(namesAsPlaced)).toEqual(names),
 
     async expectFields(values) {

@@ -32,9 +32,11 @@ async function emptyScreens(app, step, device) {
 
 async function tabScreens(app, step, device) {
   const data = wornInMay();
+  const products = [...data.products, longNames];
+  const pairs = [...data.pairs, pair(longNames, -90, -70)];
   const settings = {askedToNotify: true, caseReminderOn: true, caseReplacedOn: day(-95)};
   await app.launch(
-    {...data, products: [...data.products, longNames], settings, ledger: coins(4)},
+    {...data, products, pairs, settings, ledger: coins(4)},
     {...device, setNotificationPermission: 'denied'},
   );
   await step(app.card('Fern'));
