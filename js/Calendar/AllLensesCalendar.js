@@ -66,7 +66,7 @@ export function AllLensesCalendar({onBack}) {
       label={words.dayWith(formats.spokenDate(day), wornOn(day))}
       tints={wornOn(day).map((product) => tintOf(product).body)}
       isToday={day === today}
-      picked={day === picked.day}
+      picked={day === picked?.day}
       disabled={day > today && !worn.has(day)}
       onPress={() => setPicked({day, first: wornOn(day)})}
     />
