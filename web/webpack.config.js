@@ -22,6 +22,10 @@ module.exports = (env, {mode}) => ({
     // OpenCV is 10 MB of generated code that requires nothing in a browser.
     noParse: /opencv\.js$/,
   },
+  optimization: {
+    // The compressor inlines functions whose locals then shadow a module's variables, which crashes screens.
+    minimizeOptions: {javascript: {compress: false}},
+  },
   plugins: [
     new HtmlWebpackPlugin({template: 'web/index.html', favicon: 'web/favicon.svg'}),
     new DefinePlugin({
