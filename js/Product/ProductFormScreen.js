@@ -6,8 +6,6 @@ import {Page} from '../controls/Page';
 import {Notice} from '../controls/Notice';
 import {Screen} from '../controls/Screen';
 import {Text} from '../controls/Text';
-import {TextField} from '../controls/TextField';
-import {Tile} from '../controls/Tile';
 import {formValuesOf, productFieldsOf, productFieldsOfBox, productSchema} from '../rules/Forms';
 import {findById} from '../rules/Lists';
 import {productOfBox} from '../rules/Products';
@@ -15,10 +13,7 @@ import {useActions, useStoreApi} from '../state/Hooks';
 import {useTemporaries} from '../state/Temporaries';
 import {wording} from '../Wording';
 import {KnownBoxTile} from './form/KnownBoxTile';
-import {LensFields} from './form/LensFields';
-import {PhotoField} from './form/PhotoField';
-import {PrescriptionFields} from './form/PrescriptionFields';
-import {StockFields} from './form/StockFields';
+import {ProductFields} from './form/ProductFields';
 import {useLeaveGuard} from './LeaveGuard';
 
 const words = wording.form;
@@ -46,7 +41,6 @@ export function ProductFormScreen({navigation, route}) {
   const [photo, setPhoto] = useState(start.photo);
   const {control, handleSubmit, setValue, formState} = useForm({resolver, defaultValues: start.values});
   const leaveIfSaved = useLeaveGuard(formState.isDirty || photo !== start.photo, scanId);
-  const fieldOf = (name) => ({control, name, label: words[name], scanned: start.scanned.includes(name)});
 
   useEffect(() => {
     if (newPhoto) {
@@ -87,15 +81,7 @@ export function ProductFormScreen({navigation, route}) {
       <Page>
         {start.twin && <KnownBoxTile product={start.twin} onAddBox={addBoxToTwin} />}
         {scanId && <Notice text={words.checkScan} />}
-        <Tile>
-          <PhotoField control={control} photo={photo} onRemove={() => setPhoto({photoUri: null})} />
-          <LensFields fieldOf={fieldOf} setValue={setValue} start={start.values} />
-        </Tile>
-        <StockFields fieldOf={fieldOf} />
-        <PrescriptionFields control={control} fieldOf={fieldOf} errors={formState.errors} />
-        <Tile>
-          <TextField multiline {...fieldOf('notes')} />
-        </Tile>
+        <ProductFields control={control} setValue={setValue} start={start} photo={photo} onPhoto={setPhoto} />
       </Page>
     </Screen>
   );

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
-import {unanchored} from '../controls/TileList';
+import {listSettings} from '../controls/TileList';
 import {useActions} from '../state/Hooks';
 import {themedStyles, useTheme} from '../Theme';
 import {ProductCard} from './ProductCard';
@@ -67,7 +67,7 @@ export const ShelfGrid = memo(function Grid({cards, view}) {
       renderItem={renderLedge}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={unanchored}
+      {...listSettings}
       contentContainerStyle={styles.list}
     />
   );

@@ -25,7 +25,7 @@ export function useSteadyOrder(cards, view) {
     showing.current = {ordered, spell};
   }, [ordered, spell]);
 
-  useEffect(() => navigation.addListener('blur', leave), [navigation]);
+  useEffect(() => navigation.addListener('blur', () => held.current && leave()), [navigation]);
 
   const hold = useCallback(() => {
     held.current = showing.current;

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {themedStyles} from '../Theme';
 import {wording} from '../Wording';
 import {Text} from './Text';
 
 const tones = {expired: 'danger', soon: 'soon', needsDate: 'onTint', tinted: 'onTint'};
 
-export function Badge({kind, title = wording.badges[kind], style}) {
+export const Badge = memo(function Pill({kind, title = wording.badges[kind], style}) {
   const styles = useStyles();
   const tone = tones[kind] ?? 'text';
   return (
@@ -12,7 +13,7 @@ export function Badge({kind, title = wording.badges[kind], style}) {
       {title}
     </Text>
   );
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   badge: {paddingHorizontal: 7, paddingVertical: 3, borderRadius: 11, overflow: 'hidden'},

@@ -14,10 +14,15 @@ function fibers(count, turn) {
   }).join('');
 }
 
-const [lightFibers, darkFibers] = [fibers(44, 0), fibers(44, 0.5)];
+const texture = (
+  <>
+    <Path d={fibers(44, 0)} stroke="#fff" strokeOpacity="0.26" strokeWidth="0.9" />
+    <Path d={fibers(44, 0.5)} stroke="#000" strokeOpacity="0.17" strokeWidth="0.9" />
+  </>
+);
 const smallestWithFibers = 30;
 // Outlines a dark lens on a dark tile.
-const edge = '#7d8b8c';
+const edge = <Stop offset="1" stopColor="#7d8b8c" />;
 
 // A product's photo or, without one, a lens drawn in its color.
 export const Lens = memo(function LensPicture({size, colorFamily, colorName = '', photo}) {
@@ -36,16 +41,11 @@ export const Lens = memo(function LensPicture({size, colorFamily, colorName = ''
           <Stop offset="0.62" stopColor={body} />
           <Stop offset="0.84" stopColor={body} />
           <Stop offset="0.97" stopColor={rim} />
-          <Stop offset="1" stopColor={edge} />
+          {edge}
         </RadialGradient>
       </Defs>
       <Circle cx="50" cy="50" r="34" fill="none" stroke={`url(#${id})`} strokeWidth="31" />
-      {size >= smallestWithFibers && (
-        <>
-          <Path d={lightFibers} stroke="#fff" strokeOpacity="0.26" strokeWidth="0.9" strokeLinecap="round" />
-          <Path d={darkFibers} stroke="#000" strokeOpacity="0.17" strokeWidth="0.9" strokeLinecap="round" />
-        </>
-      )}
+      {size >= smallestWithFibers && texture}
     </Svg>
   );
 });

@@ -1,12 +1,14 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {shallow} from 'zustand/vanilla/shallow';
 import {themedStyles} from '../Theme';
 import {Heading} from './Heading';
 import {toastRoom} from './Toast';
 
-export const unanchored = {disabled: true};
+// Drawing less beyond the screen's edge makes every first paint and every change cheaper.
+export const listSettings = {drawDistance: 120, maintainVisibleContentPosition: {disabled: true}};
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => item.type;
@@ -21,20 +23,25 @@ function itemsOf(sections) {
     ]);
 }
 
+const isSameSlice = (a, b) => a.part === b.part && a.content === b.content && a.Row === b.Row && shallow(a.row, b.row);
+
+const Slice = memo(function TileSlice({part, content, Row, row}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.column}>
+      <View style={[styles.slice, styles[part]]}>{Row ? <Row row={row} /> : content}</View>
+    </View>
+  );
+}, isSameSlice);
+
+const renderItem = ({item: {part, content, Row, row}}) => <Slice part={part} content={content} Row={Row} row={row} />;
+
 // A scrolling page of tiles whose rows are virtualized, so that a tile may hold thousands.
 // A section is {key, title or head, rows, Row, foot}, and each row has a `key`.
 export function TileList({header, sections}) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const items = useMemo(() => itemsOf(sections), [sections]);
-  const renderItem = useCallback(
-    ({item: {part, content, Row, row}}) => (
-      <View style={styles.column}>
-        <View style={[styles.slice, styles[part]]}>{Row ? <Row row={row} /> : content}</View>
-      </View>
-    ),
-    [styles],
-  );
   return (
     <FlashList
       tabIndex={0}
@@ -42,7 +49,7 @@ export function TileList({header, sections}) {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      maintainVisibleContentPosition={unanchored}
+      {...listSettings}
       ListHeaderComponent={header && <View style={[styles.column, styles.header]}>{header}</View>}
       contentContainerStyle={{paddingBottom: bottom + toastRoom}}
     />

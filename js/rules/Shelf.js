@@ -82,3 +82,15 @@ export function chipsFor(cards, chosen) {
 
 export const isFiltered = ({query, brands, families, openNow, putAway}) =>
   query.trim() !== '' || brands.length > 0 || families.length > 0 || openNow || putAway;
+
+// Flips a flag or, given a `value`, its place in a list.
+export function toggleFilter(filters, filter, value) {
+  const current = filters[filter];
+  if (value === undefined) {
+    return {...filters, [filter]: !current};
+  }
+  return {
+    ...filters,
+    [filter]: current.includes(value) ? current.filter((each) => each !== value) : [...current, value],
+  };
+}

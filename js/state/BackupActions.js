@@ -1,6 +1,6 @@
 import {refreshStatuses} from '../rules/Countdown';
 import {backedUp, decodeBackup, encodeBackup} from '../storage/Backup';
-import {byteLength} from '../storage/Format';
+import {exceeds} from '../storage/Format';
 import {limits} from '../tables/Limits';
 import {wording} from '../Wording';
 
@@ -25,7 +25,7 @@ export function createBackupActions({services, collections, prompts, photos, que
       onProgress(pictures.size / pictured.length);
     }
     const text = encodeBackup(data, pictures, new Date(services.clock.now()).toISOString());
-    if (byteLength(text) > limits.backupBytes) {
+    if (exceeds(text, limits.backupBytes)) {
       return {error: backupErrors.tooLargeToExport};
     }
     return {shared: await services.sharing.shareFile(`limbal-backup-${data.today}.json`, text)};

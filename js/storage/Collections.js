@@ -1,5 +1,5 @@
 import {limits} from '../tables/Limits';
-import {byteLength, decodeCollection, encodeCollection} from './Format';
+import {byteLength, decodeCollection, encodeCollection, exceeds} from './Format';
 import {collectionNames, emptyCollection} from './Schemas';
 
 const setAsidePrefix = 'setAside/';
@@ -63,10 +63,9 @@ export function createCollections(storage, newId) {
         return lock;
       }
       const texts = Object.fromEntries(names.map((name) => [name, encodeCollection(changes[name])]));
-      const outgrows = (name) => {
-        const bytes = byteLength(texts[name]);
-        return bytes > limits.collectionBytes && bytes > byteLength(encodeCollection(before[name]));
-      };
+      const outgrows = (name) =>
+        exceeds(texts[name], limits.collectionBytes) &&
+        exceeds(texts[name], byteLength(encodeCollection(before[name])));
       if (names.some(outgrows)) {
         return 'full';
       }

@@ -4,6 +4,9 @@ export const formatVersion = 1;
 
 export const byteLength = (text) => new TextEncoder().encode(text).length;
 
+// No character takes more than three bytes, so most text needs no encoding to tell.
+export const exceeds = (text, bytes) => text.length * 3 > bytes && byteLength(text) > bytes;
+
 export function parseOrNull(text) {
   try {
     return JSON.parse(text);

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useFormState, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Columns} from '../../controls/Columns';
 import {Icon} from '../../controls/Icon';
@@ -17,7 +17,8 @@ const signed = {keyboardType: 'numbers-and-punctuation', autoCapitalize: 'none'}
 const measured = {inputMode: 'decimal', placeholder: words.millimeters};
 
 // Folded away, unless a scan filled it or it holds an error.
-export function PrescriptionFields({control, fieldOf, errors}) {
+export function PrescriptionFields({control, fieldOf}) {
+  const {errors} = useFormState({control, name: names});
   const [open, setOpen] = useState(names.some((name) => fieldOf(name).scanned));
   const [powerRight, powerLeft] = useWatch({control, name: names}).map((text) => readPower(text).value ?? null);
   if (!open && names.some((name) => errors[name])) {
