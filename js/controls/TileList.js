@@ -10,6 +10,9 @@ import {toastRoom} from './Toast';
 // Drawing less beyond the screen's edge makes every first paint and every change cheaper.
 export const listSettings = {drawDistance: 120, maintainVisibleContentPosition: {disabled: true}};
 
+// The list measures after each batch, and a screen holds about a dozen rows.
+const firstDraw = {initialDrawBatchSize: 6};
+
 const keyOf = (item) => item.key;
 const typeOf = (item) => item.type;
 
@@ -50,6 +53,7 @@ export function TileList({header, sections}) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       {...listSettings}
+      overrideProps={firstDraw}
       ListHeaderComponent={header && <View style={[styles.column, styles.header]}>{header}</View>}
       contentContainerStyle={{paddingBottom: bottom + toastRoom}}
     />

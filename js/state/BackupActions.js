@@ -9,6 +9,22 @@ function replaceAll(current, data, context) {
   return {changes: {...data, settings, ...refreshStatuses(data, null, context).changes}};
 }
 
+const filesAtOnce = 10;
+
+// Maps each [id, value] through a file operation. A failure waits for its batch, so that no write outlives the clean-up.
+async function mapFiles(entries, operation, onProgress) {
+  const results = new Map();
+  for (let done = 0; done < entries.length; done += filesAtOnce) {
+    const batch = entries.slice(done, done + filesAtOnce).map(async ([id, value]) => {
+      results.set(id, await operation(value));
+      onProgress(results.size / entries.length);
+    });
+    await Promise.allSettled(batch);
+    await Promise.all(batch);
+  }
+  return results;
+}
+
 // Both actions report their share done to `onProgress`, and resolve with `error`, a message, if they fail.
 export function createBackupActions({services, collections, prompts, photos, queue, reminders, once}) {
   const {backupErrors, refusals} = wording;
@@ -18,12 +34,8 @@ export function createBackupActions({services, collections, prompts, photos, que
     if (lock) {
       return {error: refusals[lock]};
     }
-    const pictured = data.products.filter((product) => product.photoUri);
-    const pictures = new Map();
-    for (const {id, photoUri} of pictured) {
-      pictures.set(id, await services.photoFiles.read(photoUri));
-      onProgress(pictures.size / pictured.length);
-    }
+    const names = data.products.filter(({photoUri}) => photoUri).map(({id, photoUri}) => [id, photoUri]);
+    const pictures = await mapFiles(names, services.photoFiles.read, onProgress);
     const text = encodeBackup(data, pictures, new Date(services.clock.now()).toISOString());
     if (exceeds(text, limits.backupBytes)) {
       return {error: backupErrors.tooLargeToExport};
@@ -46,11 +58,7 @@ export function createBackupActions({services, collections, prompts, photos, que
   // Photos go in under new names first, so the old data and its photos are whole until the one write.
   const apply = (backup, onProgress) =>
     photos.adding(async ({fromBase64}) => {
-      const names = new Map();
-      for (const [id, base64] of backup.photos) {
-        names.set(id, await fromBase64(base64));
-        onProgress(names.size / backup.photos.size);
-      }
+      const names = await mapFiles([...backup.photos], fromBase64, onProgress);
       const products = backup.data.products.map((product) => ({...product, photoUri: names.get(product.id) ?? null}));
       return queue.run(replaceAll, {...backup.data, products});
     });
