@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../controls/Button';
 import {Lens} from '../controls/Lens';
 import {Message} from '../controls/Message';
@@ -7,15 +7,14 @@ import {Page} from '../controls/Page';
 import {Ring} from '../controls/Ring';
 import {Text} from '../controls/Text';
 import {coinCosts} from '../tables/Coins';
-import {themedStyles} from '../Theme';
 import {wording} from '../Wording';
+import {Ledge} from './Ledge';
 import {useScanRoute} from './ScanRoute';
 import {UnsavedScans} from './UnsavedScans';
 
 const words = wording.shelf;
 
 export function EmptyShelf() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const scanRoute = useScanRoute();
   const picture = (
@@ -27,7 +26,7 @@ export function EmptyShelf() {
         </Ring>
         <Lens size={60} colorFamily="violet" />
       </View>
-      <View style={styles.ledge} />
+      <Ledge />
     </>
   );
   return (
@@ -49,7 +48,6 @@ export function EmptyShelf() {
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
-  lenses: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
-  ledge: {width: 268, height: 10, borderRadius: 5, backgroundColor: colors.ledge},
-}));
+const styles = StyleSheet.create({
+  lenses: {flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: 12},
+});

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {listSettings} from '../controls/TileList';
 import {useActions} from '../state/Hooks';
 import {themedStyles, useTheme} from '../Theme';
+import {Ledge} from './Ledge';
 import {ProductCard} from './ProductCard';
 import {useSteadyOrder} from './SteadyOrder';
 
@@ -53,7 +54,7 @@ export const ShelfGrid = memo(function Grid({cards, view}) {
             </View>
           ))}
         </View>
-        <View style={styles.ledge} />
+        <Ledge />
       </View>
     ),
     [styles, onOpen, onWear],
@@ -73,18 +74,9 @@ export const ShelfGrid = memo(function Grid({cards, view}) {
   );
 });
 
-const useStyles = themedStyles(({colors, gutter}) => ({
+const useStyles = themedStyles(({gutter}) => ({
   list: {paddingBottom: 88},
   level: {paddingTop: 8, paddingBottom: 8},
   cards: {flexDirection: 'row', gap: 12, paddingHorizontal: Math.max(gutter, 10)},
   slot: {flex: 1},
-  ledge: {
-    height: 10,
-    marginHorizontal: gutter / 2,
-    borderRadius: 5,
-    backgroundColor: colors.ledge,
-    borderTopWidth: 3,
-    borderTopColor: colors.ledgeShine,
-    boxShadow: `0 5px 7px ${colors.shadow}`,
-  },
 }));

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from '../Theme';
@@ -6,6 +7,8 @@ const radius = 47;
 const band = {cx: 50, cy: 50, r: radius, fill: 'none', strokeWidth: 5.4};
 
 export const ringLength = 2 * Math.PI * radius;
+
+const Track = memo(Circle);
 
 function StillArc({share, ...arc}) {
   return <Circle {...arc} strokeDashoffset={ringLength * (1 - share)} />;
@@ -18,7 +21,7 @@ export function Ring({size, standing, share, Arc = StillArc, children}) {
     <View style={[styles.frame, {width: size, height: size}]}>
       {standing && (
         <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-          <Circle {...band} stroke={colors.quiet} />
+          <Track {...band} stroke={colors.quiet} />
           <Arc
             {...band}
             share={share}

@@ -2,7 +2,11 @@ import {checkCollection, emptyCollection} from './Schemas';
 
 export const formatVersion = 1;
 
-export const byteLength = (text) => new TextEncoder().encode(text).length;
+// Only what is not ASCII is encoded, because a backup is tens of megabytes of ASCII.
+export function byteLength(text) {
+  const wide = (text.match(/[^ -~]+/g) ?? []).join('');
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+}
 
 // No character takes more than three bytes, so most text needs no encoding to tell.
 export const exceeds = (text, bytes) => text.length * 3 > bytes && byteLength(text) > bytes;
