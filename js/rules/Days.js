@@ -16,7 +16,7 @@ export const addDays = (day, count) => new Date(Date.parse(day) + count * dayMs)
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / dayMs;
 
-export const weekdayOf = (day) => new Date(day).getUTCDay();
+const weekdayOf = (day) => new Date(day).getUTCDay();
 
 export const dayRange = (first, count) => Array.from({length: count}, (_, index) => addDays(first, index));
 

@@ -4,7 +4,7 @@ import {packSizes} from '../tables/Coins';
 // The CoinStore interface: getPacks(), purchase(packId), finish(transactionId) and unfinished().
 // docs/coin-store.md says what each must do.
 
-export const storeWaitMs = 15_000;
+const storeWaitMs = 15_000;
 
 // Gives `fallback` if the store fails or takes too long. The call itself runs on.
 export const waitForStore = (call, fallback) => pTimeout(call, {milliseconds: storeWaitMs}).catch(() => fallback);

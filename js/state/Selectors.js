@@ -20,7 +20,7 @@ export const selectFormats = (state) => state.formats;
 
 export const selectBalance = derive([selectLedger], balanceOf);
 
-export const selectOpenPairs = derive([selectPairs], openPairsByProduct);
+const selectOpenPairs = derive([selectPairs], openPairsByProduct);
 
 // Each card reads this for itself, so logging wear neither rebuilds the shelf nor draws another card.
 export const selectWornToday = derive(

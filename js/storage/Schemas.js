@@ -72,6 +72,24 @@ const boxFields = shape({
   diameter: maybe(number),
 });
 
+const status = oneOf(['active', 'expired', 'discarded']);
+const maybeDay = maybe(day);
+const upToTwo = oneOf([0, 1, 2]);
+const draw = maybe(({boxes, lenses}) => upToTwo(boxes) && upToTwo(lenses));
+
+// Pairs and wear run to thousands, and naming their fields is much quicker than walking a shape.
+const isPair = (pair) =>
+  name(pair?.id) &&
+  name(pair.productId) &&
+  day(pair.openedAt) &&
+  day(pair.discardBy) &&
+  status(pair.status) &&
+  maybeDay(pair.discardedAt) &&
+  maybeDay(pair.ownExpiry) &&
+  draw(pair.took);
+
+const isWear = (entry) => name(entry?.id) && name(entry.pairId) && name(entry.productId) && day(entry.wornOn);
+
 const schemas = {
   products: {
     isSound: (record) => product(record) && hasLife(record),
@@ -92,20 +110,11 @@ const schemas = {
     },
   },
   pairs: {
-    isSound: shape({
-      id: name,
-      productId: name,
-      openedAt: day,
-      discardBy: day,
-      status: oneOf(['active', 'expired', 'discarded']),
-      discardedAt: maybe(day),
-      ownExpiry: maybe(day),
-      took: maybe(shape({boxes: within({min: 0, max: 2}), lenses: within({min: 0, max: 2})})),
-    }),
+    isSound: isPair,
     defaults: {discardedAt: null},
   },
   wear: {
-    isSound: shape({id: name, pairId: name, productId: name, wornOn: day}),
+    isSound: isWear,
     defaults: {},
   },
   ledger: {
@@ -177,6 +186,6 @@ export function checkCollection(collection, stored) {
   const optional = Object.keys(defaults);
   const complete = (record) =>
     isObject(record) && optional.some((key) => record[key] === undefined) ? {...defaults, ...record} : record;
-  const value = stored.map(complete).filter(isSound);
+  const value = (optional.length > 0 ? stored.map(complete) : stored).filter(isSound);
   return {value, whole: value.length === stored.length};
 }
