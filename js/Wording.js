@@ -433,6 +433,7 @@ export const wording = {
     notifications: 'Notifications',
     notificationsHint: 'When a pair is expiring soon, and on its last day',
     denied: 'Notifications are turned off for Limbal in your system settings. Badges in the app still show.',
+    allow: 'Allow notifications',
     time: 'Reminder time',
     caseReminder: 'Lens case reminder',
     caseHint: 'Replace your case every 90 days',

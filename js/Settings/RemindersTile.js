@@ -38,6 +38,9 @@ export function RemindersTile() {
         value={notificationsOn}
         onChange={(on) => changeSettings({notificationsOn: on})}
       />
+      {notificationsOn && !askedToNotify && denied && (
+        <Button kind="outlined" title={words.allow} onPress={() => changeSettings({notificationsOn})} />
+      )}
       {notificationsOn && askedToNotify && denied && (
         <>
           <Notice kind="warning" text={words.denied} />

@@ -1,5 +1,5 @@
 import {expect, test} from './support/Fixture';
-import {daily, hazel, pair, worn, wornInMay} from './support/Records';
+import {daily, fog, hazel, pair, worn, wornInMay} from './support/Records';
 
 test('the last seven days toggle, from the opening day on', async ({app}) => {
   const opened = pair(hazel, -4);
@@ -47,4 +47,14 @@ test("Summary's calendar shows each day in the color worn, and fixes a day", asy
   await expect(app.checkbox(/^Hazel Glow/)).toHaveCount(0);
   await app.tap(app.checkbox(/^Dusk/), app.checkbox(/^Fog/));
   await expect(app.button(/May 21, 2026: Dusk$/)).toBeVisible();
+});
+
+test("Summary's calendar marks an expired pair, and edits no day of a month that is out of sight", async ({app}) => {
+  await app.launch({products: [hazel, fog], pairs: [pair(hazel, -35), pair(fog, -5)]});
+  await app.tap(app.tab('Summary'), 'Calendar');
+  await expect(app.checkbox(/^Hazel Glow/)).toContainText('Expired');
+  await expect(app.checkbox(/^Fog/)).not.toContainText('Expired');
+  await app.tap('Previous month');
+  await expect(app.text('Tap a day to see or change what you wore.')).toBeVisible();
+  await expect(app.checkbox()).toHaveCount(0);
 });

@@ -136,3 +136,14 @@ test('midnight moves the countdown with the app open, and a clock set back moves
   await app.dev('moveDays', -2);
   await expect(app.card('Hazel Glow')).toContainText('1 day left');
 });
+
+test('a product without stock leads with the pair being worn, and later with restocking', async ({app}) => {
+  await app.launch({products: [{...hazel, sealedBoxes: 0}]});
+  await app.tap(app.card('Hazel Glow'));
+  await expect(app.text(/^Wearing a pair already/)).toBeVisible();
+  await app.tap('Add a pair opened earlier', 'Add pair');
+  await expect(app.text('29 days left')).toBeVisible();
+  await app.tap('Discard pair');
+  await expect(app.text('Restock to open another pair.')).toBeVisible();
+  await expect(app.button('Restock')).toHaveCount(1);
+});

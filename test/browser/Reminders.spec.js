@@ -79,3 +79,10 @@ test('the lens case is due every 90 days, and Replaced today starts them again',
   await app.dev('moveDays', 92);
   await expect(app.text('2 days overdue')).toBeVisible();
 });
+
+test('Settings offers to ask for a permission that was never asked for', async ({app}) => {
+  await app.launch({products: [hazel], pairs: [pair(hazel, -5)]});
+  await app.tap('Settings', 'Allow notifications');
+  await expect(app.button('Allow notifications')).toHaveCount(0);
+  await expect.poll(() => app.dev('reminders')).toHaveLength(2);
+});

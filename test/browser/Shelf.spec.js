@@ -53,3 +53,15 @@ test('search covers brand, color and notes, and ignores case, accents and width'
   await app.tap('Close search');
   await expect(app.card('(Fog|Crème Brûlée|モカ)')).toHaveCount(3);
 });
+
+test('a chosen chip is forgotten with its last product', async ({app}) => {
+  await app.launch({products: [hazel, fog]});
+  await app.tap(app.checkbox('Mistral'));
+  await app.expectShelf(['Fog']);
+  await app.tap(app.card('Fog'), 'Delete');
+  await app.answer('Delete');
+  await app.expectShelf(['Hazel Glow']);
+  await app.addProduct('Monthly', {Brand: 'Mistral', 'Color name': 'Slate'});
+  await app.tap('Back');
+  await app.expectShelf(['Hazel Glow', 'Slate']);
+});
