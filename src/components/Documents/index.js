@@ -6,12 +6,12 @@ import {nextTransferFolder, pathOfUri, uriOfPath} from '../Files';
 
 const fileName = 'picked.json';
 
-async function pickUri() {
+async function pickFile() {
   // Many Android apps label a JSON file as plain text or as unknown bytes.
   const type = Platform.OS === 'android' ? [types.json, types.plainText, 'application/octet-stream'] : [types.json];
   try {
-    const [{uri}] = await pick({type});
-    return uri;
+    const [picked] = await pick({type});
+    return picked;
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
@@ -20,7 +20,6 @@ async function pickUri() {
   }
 }
 
-// A cloud provider need not state a file's size, but a local copy always has one.
 async function copyInto(folder, uri) {
   const [copy] = await keepLocalCopy({files: [{uri, fileName}], destination: 'cachesDirectory'});
   if (copy.status !== 'success') {
@@ -28,17 +27,23 @@ async function copyInto(folder, uri) {
   }
   // The library makes a folder for each copy. Among the transfers, it is swept up even after a crash.
   await moveFile(pathOfUri(copy.localUri).replace(/\/[^/]+$/, ''), folder);
+  return new File(uriOfPath(`${folder}/${fileName}`));
 }
 
 export const documents = {
   async pick() {
-    const uri = await pickUri();
-    if (uri === null) {
+    const picked = await pickFile();
+    if (picked === null) {
       return null;
     }
     const folder = await nextTransferFolder();
-    await copyInto(folder, uri);
-    const file = new File(uriOfPath(`${folder}/${fileName}`));
-    return {size: file.size, readText: () => file.text(), release: () => unlink(folder)};
+    let copy;
+    const copied = async () => (copy ??= await copyInto(folder, picked.uri));
+    return {
+      // A cloud provider need not state a file's size, but a local copy always has one.
+      size: picked.size || (await copied()).size,
+      readText: async () => (await copied()).text(),
+      release: async () => copy && unlink(folder),
+    };
   },
 };

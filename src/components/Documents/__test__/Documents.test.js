@@ -31,6 +31,14 @@ test('knows the size in bytes when the provider does not, and reads the text', a
   expect(await file.readText()).toBe('"瞳"');
 });
 
+test('copies nothing until it is read, when the provider states the size', async () => {
+  pick.mockResolvedValue([{uri: 'content://drive/1', size: 2e9}]);
+  const file = await documents.pick();
+  expect(file.size).toBe(2e9);
+  expect(disk.files()).toEqual([]);
+  expect(await file.readText()).toBe('"瞳"');
+});
+
 test('leaves no file or folder once released', async () => {
   await (await documents.pick()).release();
   expect(disk.childrenOf(`${home}/Caches`)).toEqual([`${home}/Caches/transfers`]);
