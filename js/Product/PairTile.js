@@ -1,9 +1,8 @@
-import {StyleSheet} from 'react-native';
 import {Button} from '../controls/Button';
 import {Columns} from '../controls/Columns';
+import {Links} from '../controls/Links';
 import {Notice} from '../controls/Notice';
 import {Tile} from '../controls/Tile';
-import {Wrap} from '../controls/Wrap';
 import {countdownOf, isDaily} from '../rules/Countdown';
 import {canTakePair, lensesHeld} from '../rules/Stock';
 import {useActions, useDates} from '../state/Hooks';
@@ -55,13 +54,11 @@ export function PairTile({product, pair, count, leading, worn, needsFresh}) {
         )}
       </Columns>
       {!expired && lensesHeld(product) > 0 && (
-        <Wrap style={styles.links}>
+        <Links>
           {replace}
           <Button kind="plain" title={words.lostLens} onPress={() => actions.replaceLens(thePair)} />
-        </Wrap>
+        </Links>
       )}
     </Tile>
   );
 }
-
-const styles = StyleSheet.create({links: {justifyContent: 'space-around', marginVertical: -8}});

@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../controls/Badge';
 import {Columns} from '../controls/Columns';
 import {Heading} from '../controls/Heading';
+import {Links} from '../controls/Links';
 import {Notice} from '../controls/Notice';
 import {isLongName, Text} from '../controls/Text';
 import {Tile} from '../controls/Tile';
 import {Wrap} from '../controls/Wrap';
-import {isDaily, lifeOf} from '../rules/Countdown';
+import {lifeOf} from '../rules/Countdown';
 import {forecastOf} from '../rules/Forecast';
 import {boxStanding, hasOpenBox, isLowStock, lensesHeld} from '../rules/Stock';
 import {useDates} from '../state/Hooks';
@@ -32,11 +33,10 @@ export const StockTile = memo(function Stock({product, pairs}) {
   const {today, formats} = useDates();
   const {pairsLeft, runsOutOn, expiringUnused} = forecastOf(product, pairs, today);
   const box = boxStanding(product, today);
+  const boxOpen = hasOpenBox(product);
   const offeredAbove = leadingStep(product, pairs);
   const button = (step, kind) =>
-    step !== offeredAbove && (
-      <StockButton productId={product.id} step={step} kind={kind} style={kind === 'plain' && styles.link} />
-    );
+    step !== offeredAbove && <StockButton productId={product.id} step={step} kind={kind} />;
 
   return (
     <Tile>
@@ -56,12 +56,15 @@ export const StockTile = memo(function Stock({product, pairs}) {
         ))}
       </View>
       {expiringUnused > 0 && <Notice kind="warning" text={words.expiringUnused(expiringUnused)} />}
-      {hasOpenBox(product) && button('openNext', isDaily(product) ? 'plain' : 'outlined')}
+      {boxOpen && button('openNext', 'outlined')}
       <Columns>
-        {button('openNew', 'outlined')}
+        {!boxOpen && button('openNew', 'outlined')}
         {button('restock', 'outlined')}
       </Columns>
-      {button('openedEarlier', 'plain')}
+      <Links>
+        {boxOpen && button('openNew', 'plain')}
+        {button('openedEarlier', 'plain')}
+      </Links>
     </Tile>
   );
 });
@@ -69,5 +72,4 @@ export const StockTile = memo(function Stock({product, pairs}) {
 const styles = StyleSheet.create({
   facts: {gap: 3},
   title: {flexGrow: 1, flexShrink: 1},
-  link: {marginVertical: -8},
 });

@@ -71,6 +71,8 @@ const useStyles = themedStyles(({colors, column, gutter}) => ({
     maxWidth: 480,
     flexShrink: 1,
     aspectRatio: 1.4,
+    // A tap goes through, to focus the camera.
+    pointerEvents: 'none',
     borderRadius: 16,
     borderWidth: 3,
     borderColor: colors.onCamera,
