@@ -1,6 +1,7 @@
 import {dateFillers, monthNames} from '../tables/boxText/Months';
 import {limits} from '../tables/Limits';
 import {fold, tidy} from './boxText/Fold';
+import {monthLength} from './Days';
 
 const SEPARATORS = /[\s\-/.,'年月日号년월일]+/;
 const YEAR_FIRST = /^\d+ ?[年년]/;
@@ -20,9 +21,10 @@ function dateOf({y, m, d}) {
   if (year < limits.year.min || year > limits.year.max || month < 1 || month > 12) {
     return null;
   }
-  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const yearMonth = `${year}-${twoDigits(month)}`;
+  const lastDay = monthLength(yearMonth);
   const day = d ? smallNumber(d) : lastDay;
-  return day >= 1 && day <= lastDay ? {day: `${year}-${twoDigits(month)}-${twoDigits(day)}`, monthOnly: !d} : null;
+  return day >= 1 && day <= lastDay ? {day: `${yearMonth}-${twoDigits(day)}`, monthOnly: !d} : null;
 }
 
 // Each layout has one letter per piece, and a piece is either a whole part of the date or a single digit.

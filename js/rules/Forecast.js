@@ -1,5 +1,6 @@
 import {isDaily, lifeDays} from './Countdown';
 import {addDays, daysBetween} from './Days';
+import {sumOf} from './Lists';
 import {batchesOf} from './Restock';
 import {isBoxExpired, lensesHeld, pairsLeft} from './Stock';
 
@@ -23,7 +24,7 @@ function daysPerPair(product, openings, today) {
 // `openedBy(day)` is how many more pairs will have been opened by that day.
 function pairsExpiringUnused(product, openedBy) {
   const batches = batchesOf(product);
-  let laterBoxes = batches.reduce((sum, {boxes}) => sum + boxes, 0);
+  let laterBoxes = sumOf(batches, ({boxes}) => boxes);
   return batches.reduce((most, {day, boxes}) => {
     laterBoxes -= boxes;
     const pairsDue = Math.floor((lensesHeld(product) - laterBoxes * product.lensesPerBox) / 2);

@@ -17,3 +17,6 @@ export const searchKey = (text) =>
     .toLowerCase()
     .replace(/[\u0300-\u036fßøæœđłı’]/g, (mark) => plainLetters[mark] ?? '')
     .normalize('NFC');
+
+// For matching a typed or scanned name to a stored one, where accents may be missing too.
+export const looseKey = (text) => nameKey(searchKey(text));

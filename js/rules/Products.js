@@ -2,7 +2,7 @@ import {discardDate, isOpen, lifeDays, lifeOf, openPairsOf, withStatus} from './
 import {earlierDay} from './Days';
 import {findById, removeById, replaceById} from './Lists';
 import {onProduct} from './Moves';
-import {nameKey, searchKey} from './Names';
+import {looseKey} from './Names';
 import {stillAsking, withEarliestExpiry} from './Restock';
 import {boxesHeld, canTakePair} from './Stock';
 
@@ -61,7 +61,7 @@ export const setPutAway = onProduct(({products, pairs}, {product, putAway}, {now
 
 // The product that a scanned box belongs to. Another life, box size or power makes it another product.
 export function productOfBox(products, box) {
-  const sameName = (read, own) => read !== undefined && nameKey(searchKey(read)) === nameKey(searchKey(own));
+  const sameName = (read, own) => read !== undefined && looseKey(read) === looseKey(own);
   return products.find((product) => {
     const powers = [product.powerRight, product.powerLeft].filter((power) => power !== null);
     return (

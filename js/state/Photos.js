@@ -10,12 +10,17 @@ export function createPhotos({services: {photoFiles, imageEditor}, collections, 
   // A file that will not go is only wasted space, and the next launch sweeps it up.
   const remove = (names) => Promise.allSettled(names.map((name) => photoFiles.remove(name)));
 
+  // The system clears its own cache in time, so a file that will not go is no error.
+  const dropTemporary = (uri) => photoFiles.dropTemporary(uri).catch(() => {});
+
   const removeUnused = (names, data) => {
     const used = namesIn(data);
     return remove(names.filter((name) => name !== null && !used.has(name)));
   };
 
   return {
+    dropTemporary,
+
     // Calls `write` with the means to add files, and takes them back unless it reports changes.
     async adding(write) {
       const added = [];
@@ -30,9 +35,7 @@ export function createPhotos({services: {photoFiles, imageEditor}, collections, 
         fromTemporary: (uri) =>
           add(async (name) => {
             const scaled = await imageEditor.render(uri, {maxSide: storedSide});
-            await photoFiles
-              .copyIn(scaled.uri, name)
-              .finally(() => photoFiles.dropTemporary(scaled.uri).catch(() => {}));
+            await photoFiles.copyIn(scaled.uri, name).finally(() => dropTemporary(scaled.uri));
           }),
       }).catch(() => ({refused: 'photoFailed'}));
       if (!outcome.changes) {

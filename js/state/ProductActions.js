@@ -40,7 +40,6 @@ export function createProductActions({store, services, prompts, photos, queue, o
     setNextExpiry: actionOf('setNextExpiry', setNextExpiry, () => prompts.notify(done.expirySet)),
     setPutAway: actionOf('setPutAway', setPutAway, (_, {putAway}) => prompts.notify(done.putAway(putAway))),
     dropScan: actionOf('dropScan', dropScan),
-    // The system clears its own cache in time, so a file that will not go is no error.
-    dropTemporary: (uri) => services.photoFiles.dropTemporary(uri).catch(() => {}),
+    dropTemporary: photos.dropTemporary,
   };
 }
