@@ -1,6 +1,6 @@
 import {joiResolver} from '@hookform/resolvers/joi';
 import {useMemo} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {Button} from '../controls/Button';
 import {ChoiceField} from '../controls/ChoiceField';
 import {DayField} from '../controls/DayField';
@@ -9,7 +9,7 @@ import {addDays} from '../rules/Days';
 import {openingSchema} from '../rules/Forms';
 import {useActions, useDates} from '../state/Hooks';
 import {wording} from '../Wording';
-import {useLeaveGuard} from './LeaveGuard';
+import {useSheetForm} from './SheetForm';
 
 const words = wording.earlierPair;
 
@@ -18,13 +18,10 @@ export function EarlierPairScreen({navigation, route}) {
   const dates = useDates();
   const {today} = dates;
   const resolver = useMemo(() => joiResolver(openingSchema(wording.errors, today)), [today]);
-  const {control, handleSubmit, formState} = useForm({
-    resolver,
-    defaultValues: {openedAt: addDays(today, -1), source: 'alreadyOpen'},
-  });
+  const {control, submit} = useSheetForm(resolver, {openedAt: addDays(today, -1), source: 'alreadyOpen'}, (fields) =>
+    openPair({...route.params, ...fields}),
+  );
   const source = useWatch({control, name: 'source'});
-  const leaveIfSaved = useLeaveGuard(formState.isDirty);
-  const save = handleSubmit(async (fields) => leaveIfSaved(await openPair({...route.params, ...fields})));
   return (
     <Sheet title={words.title} onClose={navigation.goBack}>
       <DayField
@@ -42,7 +39,7 @@ export function EarlierPairScreen({navigation, route}) {
         choices={words.sources}
         hint={words.sourceHints[source]}
       />
-      <Button title={words.add} busy={formState.isSubmitting} onPress={save} />
+      <Button title={words.add} {...submit} />
     </Sheet>
   );
 }

@@ -4,14 +4,14 @@ import {useActions} from '../state/Hooks';
 import {wording} from '../Wording';
 
 // Asks before a form's edits, or the scan that filled it, are dropped.
-// Gives a function that takes an action's outcome, and leaves unasked if it was saved.
+// Gives a function that leaves without asking, for when nothing would be lost.
 export function useLeaveGuard(edited, scanId) {
   const navigation = useNavigation();
   const {ask, dropScan} = useActions();
-  const saved = useRef(false);
+  const free = useRef(false);
 
   usePreventRemove(edited || Boolean(scanId), async ({data}) => {
-    if (saved.current) {
+    if (free.current) {
       navigation.dispatch(data.action);
     } else if (await ask(wording.form.discardQuestion(Boolean(scanId)))) {
       navigation.dispatch(data.action);
@@ -19,10 +19,8 @@ export function useLeaveGuard(edited, scanId) {
     }
   });
 
-  return ({changes}, leave = navigation.goBack) => {
-    if (changes) {
-      saved.current = true;
-      leave();
-    }
+  return (leave = navigation.goBack) => {
+    free.current = true;
+    leave();
   };
 }

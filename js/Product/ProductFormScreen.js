@@ -40,7 +40,7 @@ export function ProductFormScreen({navigation, route}) {
   const [start] = useState(() => startOf(store.getState(), {productId, scanId}));
   const [photo, setPhoto] = useState(start.photo);
   const {control, handleSubmit, setValue, formState} = useForm({resolver, defaultValues: start.values});
-  const leaveIfSaved = useLeaveGuard(formState.isDirty || photo !== start.photo, scanId);
+  const leaveUnasked = useLeaveGuard(formState.isDirty || photo !== start.photo, scanId);
 
   useEffect(() => {
     if (newPhoto) {
@@ -53,7 +53,9 @@ export function ProductFormScreen({navigation, route}) {
     const entries = Object.entries({...productFieldsOf(values), photoUri: photo.photoUri});
     const fields = Object.fromEntries(entries.filter(([name, value]) => value !== start.product?.[name]));
     const outcome = await saveProduct({productId, scanId, fields, newPhoto: photo.newPhoto});
-    leaveIfSaved(outcome, productId ? undefined : () => navigation.replace('Product', {productId: outcome.product.id}));
+    if (outcome.changes) {
+      leaveUnasked(productId ? undefined : () => navigation.replace('Product', {productId: outcome.product.id}));
+    }
   });
 
   // The scan stays stored until the restock that uses it is saved.
@@ -61,7 +63,7 @@ export function ProductFormScreen({navigation, route}) {
     const params = {productId: start.twin.id};
     const restock = {name: 'Restock', params: {...params, scanId, boxExpiry: start.values.boxExpiry}};
     const routes = [navigation.getState().routes[0], {name: 'Product', params}, restock];
-    leaveIfSaved({changes: true}, () => navigation.reset({index: routes.length - 1, routes}));
+    leaveUnasked(() => navigation.reset({index: routes.length - 1, routes}));
   }
 
   const faulty = Object.keys(formState.errors).map((name) => words[name]);

@@ -1,5 +1,4 @@
 import {joiResolver} from '@hookform/resolvers/joi';
-import {useForm} from 'react-hook-form';
 import {Button} from '../controls/Button';
 import {CountField} from '../controls/CountField';
 import {Sheet} from '../controls/Sheet';
@@ -9,7 +8,7 @@ import {useActions, useProduct} from '../state/Hooks';
 import {limits} from '../tables/Limits';
 import {wording} from '../Wording';
 import {ExpiryField} from './ExpiryField';
-import {useLeaveGuard} from './LeaveGuard';
+import {useSheetForm} from './SheetForm';
 
 const words = wording.restock;
 const resolver = joiResolver(restockSchema(wording.errors));
@@ -19,15 +18,15 @@ export function RestockScreen({navigation, route}) {
   const {productId, scanId, boxExpiry = ''} = route.params;
   const {restock} = useActions();
   const product = useProduct(productId);
-  const {control, handleSubmit, formState} = useForm({resolver, defaultValues: {boxes: '1', boxExpiry}});
-  const leaveIfSaved = useLeaveGuard(formState.isDirty);
-  const save = handleSubmit(async (fields) => leaveIfSaved(await restock({productId, scanId, ...fields})));
+  const {control, submit} = useSheetForm(resolver, {boxes: '1', boxExpiry}, (fields) =>
+    restock({productId, scanId, ...fields}),
+  );
   return (
     <Sheet title={wording.detail.restock} onClose={navigation.goBack}>
       <Text tone="muted">{wording.dotted(product.colorName, wording.stock(product))}</Text>
       <CountField control={control} name="boxes" label={words.boxes} limit={limits.newBoxes} />
       <ExpiryField control={control} label={words.expiry} hint={words.expiryHint} scanned={boxExpiry !== ''} />
-      <Button title={words.add} busy={formState.isSubmitting} onPress={save} />
+      <Button title={words.add} {...submit} />
     </Sheet>
   );
 }
